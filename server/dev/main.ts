@@ -1,0 +1,11 @@
+import {startDevServer} from './devServer';
+
+const server = await startDevServer({
+  environment: process.env,
+  log: console.log,
+});
+console.log(`API and pages  ${server.url}`);
+console.log(`Mailbox        ${server.url}/dev/mails (also printed here)`);
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void server.close());
+}

@@ -1,0 +1,18 @@
+import type {AppContext} from '../../src/context';
+import {runTransaction} from '../../src/db/transactions';
+import {listActiveNightIds} from '../../src/modules/memberships/queries';
+import {seedCrew} from './crew';
+import {hasLiveNight, seedLiveNight, seedOtherNights} from './nights';
+
+/** Adds what is missing, so a restart keeps the developer's own data and still has a live night. */
+export async function seedDatabase(context: AppContext): Promise<void> {
+  await runTransaction(context, transaction => {
+    const crew = seedCrew({...transaction, afterCommit: () => undefined});
+    if (listActiveNightIds(context.db, crew.Maya.userId).length === 0) {
+      seedOtherNights(crew);
+    }
+    if (!hasLiveNight(crew.Maya)) {
+      seedLiveNight(crew);
+    }
+  });
+}

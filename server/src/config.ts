@@ -1,0 +1,58 @@
+import path from 'node:path';
+import {z} from 'zod';
+
+const listSchema = z
+  .string()
+  .default('')
+  .transform(value =>
+    value
+      .split(',')
+      .map(entry => entry.trim())
+      .filter(entry => entry !== ''),
+  );
+
+const dataDirectorySchema = z
+  .string()
+  .min(1)
+  .default('var/data')
+  .transform(directory => path.resolve(directory));
+
+const configSchema = z.object({
+  PUBLIC_URL: z
+    .url({protocol: /^https?$/})
+    .transform(url => new URL(url).origin),
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  MAIL_FROM: z.string().includes('@'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  DATA_DIRECTORY: dataDirectorySchema,
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+  OPERATOR_EMAILS: listSchema.pipe(z.array(z.email().toLowerCase())),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  APP_STORE_URL: z.url({protocol: /^https$/}).optional(),
+  PLAY_STORE_URL: z.url({protocol: /^https$/}).optional(),
+});
+
+export type Config = z.output<typeof configSchema>;
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const definedEntries = Object.entries(environment).filter(
+    ([, value]) => value !== '',
+  );
+  const result = configSchema.safeParse(Object.fromEntries(definedEntries));
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      issue => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new Error(`Invalid environment\n${problems.join('\n')}`);
+  }
+  return result.data;
+}
+
+/** For commands that open the database and need no other setting. */
+export function readDataDirectory(environment: NodeJS.ProcessEnv): string {
+  return dataDirectorySchema.parse(environment.DATA_DIRECTORY);
+}

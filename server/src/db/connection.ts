@@ -1,0 +1,39 @@
+import Sqlite from 'better-sqlite3';
+import {drizzle, type BetterSQLite3Database} from 'drizzle-orm/better-sqlite3';
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
+import {migrateDatabase} from './migrate';
+
+export type Db = BetterSQLite3Database & {$client: Sqlite.Database};
+
+export const DATABASE_FILE_NAME = 'nightjar.sqlite';
+
+/** Opens the database in `dataDirectory` and applies pending migrations. */
+export function openDatabase(
+  dataDirectory: string,
+  migrationsDirectory = 'drizzle',
+): Db {
+  mkdirSync(dataDirectory, {recursive: true});
+  const client = new Sqlite(path.join(dataDirectory, DATABASE_FILE_NAME));
+  client.pragma('journal_mode = WAL');
+  client.pragma('synchronous = FULL');
+  client.pragma('secure_delete = ON');
+  const db = drizzle({client, casing: 'snake_case'});
+  migrateDatabase(db, migrationsDirectory);
+  return db;
+}
+
+/** Returns an accessor that compiles the statement once per connection. */
+export function prepareStatement<Statement>(
+  buildQuery: (db: Db) => {prepare(): Statement},
+): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return db => {
+    let statement = statements.get(db);
+    if (statement === undefined) {
+      statement = buildQuery(db).prepare();
+      statements.set(db, statement);
+    }
+    return statement;
+  };
+}

@@ -1,0 +1,28 @@
+import {pino} from 'pino';
+import type {Config} from './config';
+import type {Clock, Dependencies} from './context';
+import {createCommitQueue} from './db/commitQueue';
+import {openDatabase} from './db/connection';
+import {createSmtpMailer} from './mail/mailer';
+import {createSocketPushService} from './modules/notifications/pushService';
+import {Realtime} from './realtime/realtime';
+
+/** Builds the production dependencies. The dev entry point and the tests replace some of them. */
+export function createDependencies(
+  config: Config,
+  clock: Clock = Date,
+): Dependencies {
+  const db = openDatabase(config.DATA_DIRECTORY);
+  const commitQueue = createCommitQueue(db);
+  const realtime = new Realtime();
+  return {
+    config,
+    db,
+    commitQueue,
+    clock,
+    realtime,
+    logger: pino({level: config.LOG_LEVEL}),
+    mailer: createSmtpMailer(config),
+    pushService: createSocketPushService({db, commitQueue, clock, realtime}),
+  };
+}

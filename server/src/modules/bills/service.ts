@@ -1,0 +1,212 @@
+import {findBillViolation, LIMITS} from '@nightjar/domain';
+import type {SessionContext, WriteContext} from '../../context';
+import type {Db} from '../../db/connection';
+import type {BillRow} from '../../db/schema/bills';
+import {
+  ApiError,
+  createDuplicateIdError,
+  requireCapacity,
+  requireFound,
+} from '../../errors';
+import type {Created, Revision} from '../../http/schemas';
+import {
+  requireIdsOfNight,
+  requireMember,
+  requireRole,
+} from '../memberships/authorization';
+import {
+  findMembership,
+  getNight,
+  listGoingMemberships,
+} from '../memberships/queries';
+import {publishNightUpdate} from '../memberships/revisions';
+import {notifyMembers} from '../notifications/service';
+import {listParticipantIds} from './participants';
+import {
+  countBills,
+  deleteBillRow,
+  deleteOtherItems,
+  findBill,
+  insertBill,
+  listBillItems,
+  updateBill,
+  upsertItem,
+} from './queries';
+import type {BillChanges, BillItemInput, NewBill} from './schemas';
+
+export function isBillVisible(
+  bill: {state: string; authorId: string},
+  userId: string,
+): boolean {
+  return bill.state !== 'draft' || bill.authorId === userId;
+}
+
+export function requireVisibleBill(
+  context: SessionContext,
+  billId: string,
+): BillRow {
+  const storedBill = findBill(context.db, billId);
+  const bill = requireFound(
+    storedBill && isBillVisible(storedBill, context.userId)
+      ? storedBill
+      : undefined,
+    'billId',
+    billId,
+  );
+  requireMember(context, bill.nightId);
+  return bill;
+}
+
+export function requireEditableBill(
+  context: SessionContext,
+  billId: string,
+): BillRow {
+  const bill = requireVisibleBill(context, billId);
+  requireRole(context, {author: bill.authorId, payer: bill.payerId});
+  return bill;
+}
+
+export function createBill(
+  context: WriteContext,
+  nightId: string,
+  {items, ...fields}: NewBill,
+): Created {
+  const {db, userId, now} = context;
+  const {id} = fields;
+  requireMember(context, nightId);
+  const existingBill = findBill(db, id);
+  if (existingBill?.authorId === userId && existingBill.nightId === nightId) {
+    return {id, revision: getNight(db, nightId).revision};
+  }
+  if (existingBill !== undefined) {
+    throw createDuplicateIdError(id);
+  }
+  requireCapacity(
+    'bills per night',
+    countBills(db, nightId),
+    LIMITS.billsPerNight,
+  );
+  requireRole(context, {'treating member': fields.treatingMemberId ?? userId});
+
+  const bill: BillRow = {
+    ...fields,
+    nightId,
+    authorId: userId,
+    participantIds:
+      fields.participantIds ??
+      (fields.state === 'open' ? listGoingIds(db, nightId) : []),
+    treatingMemberId: fields.mode === 'treat' ? userId : null,
+    createdAt: now,
+  };
+  validateBill(db, bill, items);
+  insertBill(db, bill);
+  saveItems(db, id, items);
+  if (bill.state === 'open') {
+    notifyMembers(context, nightId, {kind: 'bill', billId: id});
+  }
+  return {id, ...publishNightUpdate(context, nightId)};
+}
+
+/** Items that keep their id keep their claims. */
+export function editBill(
+  context: WriteContext,
+  billId: string,
+  {items, ...fields}: BillChanges,
+): Revision {
+  const {db} = context;
+  const bill = requireEditableBill(context, billId);
+  const isOpening = bill.state === 'draft' && fields.state === 'open';
+  const changes = {
+    participantIds:
+      isOpening && bill.participantIds.length === 0
+        ? listGoingIds(db, bill.nightId)
+        : bill.participantIds,
+    treatingMemberId: fields.mode === undefined ? bill.treatingMemberId : null,
+    ...fields,
+  };
+  validateBill(db, {...bill, ...changes}, items ?? listBillItems(db, billId));
+  updateBill(db, billId, changes);
+  if (items !== undefined) {
+    deleteOtherItems(
+      db,
+      billId,
+      items.map(item => item.id),
+    );
+    saveItems(db, billId, items);
+  }
+  if (isOpening) {
+    notifyMembers(context, bill.nightId, {kind: 'bill', billId});
+  }
+  return publishNightUpdate(context, bill.nightId);
+}
+
+export function deleteBill(context: WriteContext, billId: string): Revision {
+  const bill = requireEditableBill(context, billId);
+  deleteBillRow(context.db, billId);
+  return publishNightUpdate(context, bill.nightId);
+}
+
+export function startTreat(context: WriteContext, billId: string): Revision {
+  const bill = requireVisibleBill(context, billId);
+  updateBill(context.db, billId, {
+    mode: 'treat',
+    treatingMemberId: context.userId,
+  });
+  return publishNightUpdate(context, bill.nightId);
+}
+
+/** Returns to the split by item, or to the equal split when the bill has no items. */
+export function cancelTreat(context: WriteContext, billId: string): Revision {
+  const {db} = context;
+  const bill = requireVisibleBill(context, billId);
+  requireRole(context, {
+    'treating member': bill.treatingMemberId,
+    author: bill.authorId,
+    payer: bill.payerId,
+  });
+  if (bill.mode === 'treat') {
+    const items = listBillItems(db, billId);
+    const mode = items.length > 0 ? 'itemised' : 'equal';
+    validateBill(db, {...bill, mode}, items);
+    updateBill(db, billId, {mode, treatingMemberId: null});
+  }
+  return publishNightUpdate(context, bill.nightId);
+}
+
+export function saveItems(
+  db: Db,
+  billId: string,
+  items: BillItemInput[],
+): void {
+  for (const [position, item] of items.entries()) {
+    if (!upsertItem(db, {...item, billId, position})) {
+      throw createDuplicateIdError(item.id);
+    }
+  }
+}
+
+function listGoingIds(db: Db, nightId: string): string[] {
+  return listGoingMemberships(db, nightId).map(membership => membership.userId);
+}
+
+/** A draft's amounts may be incomplete; they are checked when it opens. */
+function validateBill(db: Db, bill: BillRow, items: BillItemInput[]): void {
+  const {nightId, payerId} = bill;
+  if (findMembership(db, {nightId, userId: payerId}) === undefined) {
+    throw new ApiError(
+      'invalid_request',
+      `payerId (${payerId}) is not a member of this night`,
+      'payerId',
+    );
+  }
+  requireIdsOfNight(
+    'participantIds',
+    bill.participantIds,
+    listParticipantIds(db, nightId),
+  );
+  const violation =
+    bill.state === 'open' ? findBillViolation({...bill, items}) : null;
+  if (violation !== null) {
+    throw new ApiError('invalid_request', violation.message, violation.field);
+  }
+}

@@ -1,0 +1,134 @@
+import {DAY_MS} from '@nightjar/domain';
+import {and, eq, gt, like, lte, sql} from 'drizzle-orm';
+import {prepareStatement, type Db} from '../../db/connection';
+import {createRowPlaceholders} from '../../db/placeholders';
+import {sessions} from '../../db/schema/auth';
+import {memberships} from '../../db/schema/nights';
+import {
+  notifications,
+  type NotificationRow,
+} from '../../db/schema/notifications';
+import {users, type UserRow} from '../../db/schema/users';
+
+export const NOTIFICATION_LIFETIME_MS = DAY_MS;
+
+export type Recipient = Pick<UserRow, 'id' | 'displayName' | 'mutedTopics'>;
+
+const recipientColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  mutedTopics: users.mutedTopics,
+};
+
+const selectRecipient = prepareStatement(db =>
+  db
+    .select(recipientColumns)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
+const selectNightRecipients = prepareStatement(db =>
+  db
+    .select(recipientColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.nightId, sql.placeholder('nightId')),
+        eq(memberships.status, 'active'),
+      ),
+    ),
+);
+
+const upsertStatement = prepareStatement(db =>
+  db
+    .insert(notifications)
+    .values(createRowPlaceholders(notifications))
+    .onConflictDoUpdate({
+      target: [notifications.userId, notifications.collapseKey],
+      set: {
+        actorId: sql`excluded.actor_id`,
+        payload: sql`excluded.payload`,
+        createdAt: sql`excluded.created_at`,
+      },
+    }),
+);
+
+const selectNotifications = prepareStatement(db =>
+  db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        gt(notifications.createdAt, sql.placeholder('afterTime')),
+      ),
+    )
+    .orderBy(notifications.createdAt),
+);
+
+const selectDevice = prepareStatement(db =>
+  db
+    .select({pushToken: sessions.pushToken, createdAt: sessions.createdAt})
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
+export function findRecipient(db: Db, userId: string): Recipient | undefined {
+  return selectRecipient(db).get({userId});
+}
+
+export function listNightRecipients(db: Db, nightId: string): Recipient[] {
+  return selectNightRecipients(db).all({nightId});
+}
+
+export function upsertNotification(
+  db: Db,
+  notification: NotificationRow,
+): void {
+  upsertStatement(db).run(notification);
+}
+
+export function listNotifications(
+  db: Db,
+  userId: string,
+  afterTime: number,
+): NotificationRow[] {
+  return selectNotifications(db).all({userId, afterTime});
+}
+
+export function deleteNightNotifications(
+  db: Db,
+  userId: string,
+  nightId: string,
+): void {
+  db.delete(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        like(notifications.collapseKey, `${nightId}:%`),
+      ),
+    )
+    .run();
+}
+
+export function deleteExpiredNotifications(db: Db, now: number): void {
+  db.delete(notifications)
+    .where(lte(notifications.createdAt, now - NOTIFICATION_LIFETIME_MS))
+    .run();
+}
+
+export function findDevice(
+  db: Db,
+  sessionId: string,
+): {pushToken: string | null; createdAt: number} | undefined {
+  return selectDevice(db).get({sessionId});
+}
+
+export function updatePushToken(
+  db: Db,
+  sessionId: string,
+  pushToken: string,
+): void {
+  db.update(sessions).set({pushToken}).where(eq(sessions.id, sessionId)).run();
+}

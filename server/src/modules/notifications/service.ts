@@ -1,0 +1,89 @@
+import type {NotificationTopic} from '@nightjar/domain';
+import type {TransactionContext, WriteContext} from '../../context';
+import {listBlockedPairIds} from '../memberships/blocks';
+import {getNight} from '../memberships/queries';
+import {findRecipient, listNightRecipients, type Recipient} from './queries';
+import type {NotificationDetail, PushPayload} from './schemas';
+
+const TOPICS: Record<NotificationDetail['kind'], NotificationTopic> = {
+  invite: 'invites',
+  rsvp: 'invites',
+  rescheduled: 'invites',
+  cancelled: 'invites',
+  message: 'chat',
+  late: 'whereabouts',
+  home: 'whereabouts',
+  homeReminder: 'whereabouts',
+  bill: 'bills',
+  payment: 'bills',
+  paymentReminder: 'bills',
+  recap: 'reminders',
+};
+
+/** Tells the night's other members what the caller did. */
+export function notifyMembers(
+  context: WriteContext,
+  nightId: string,
+  detail: NotificationDetail,
+): void {
+  notifyRecipients(
+    context,
+    listNightRecipients(context.db, nightId),
+    buildPayload(context, nightId, detail),
+  );
+}
+
+export function notifyUser(
+  context: WriteContext,
+  userId: string,
+  nightId: string,
+  detail: NotificationDetail,
+): void {
+  const recipient = findRecipient(context.db, userId);
+  if (recipient !== undefined) {
+    notifyRecipients(
+      context,
+      [recipient],
+      buildPayload(context, nightId, detail),
+    );
+  }
+}
+
+/** Sends after the commit, skipping the actor, their blocked pairs and anyone who muted the topic. */
+export function notifyRecipients(
+  {db, pushService, logger, afterCommit}: TransactionContext,
+  recipients: Recipient[],
+  payload: PushPayload,
+): void {
+  const actorId = payload.actor?.userId;
+  const excludedIds =
+    actorId === undefined
+      ? new Set()
+      : listBlockedPairIds(db, actorId).add(actorId);
+  const topic = TOPICS[payload.detail.kind];
+  const subscribers = recipients.filter(
+    ({id, mutedTopics}) => !excludedIds.has(id) && !mutedTopics.includes(topic),
+  );
+  afterCommit(() => {
+    for (const {id} of subscribers) {
+      pushService
+        .send(id, payload)
+        .catch((error: unknown) =>
+          logger.error({err: error}, 'sending notification failed'),
+        );
+    }
+  });
+}
+
+function buildPayload(
+  {db, userId}: WriteContext,
+  nightId: string,
+  detail: NotificationDetail,
+): PushPayload {
+  const {id, title, city} = getNight(db, nightId);
+  return {
+    night: {id, title, city},
+    actor: {userId, displayName: findRecipient(db, userId)?.displayName ?? ''},
+    detail,
+  };
+}
