@@ -1,0 +1,132 @@
+import {isParty} from '@nightjar/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSession} from '../../context/SessionContext';
+import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import type {NightView} from '../../hooks/useNight';
+import {useParticipants} from '../../hooks/useParticipants';
+import {usePayments} from '../../hooks/usePayments';
+import {joinDetails} from '../../i18n/labels';
+import type {Payment, Transfer} from '../../services/api/generated';
+import {
+  AvatarStack,
+  Icon,
+  ListCard,
+  ListRow,
+  Section,
+  Text,
+  TextButton,
+} from '../shared';
+
+export function getTransferKey({
+  senderId,
+  recipientId,
+  currency,
+}: Transfer): string {
+  return `${senderId}:${recipientId}:${currency}`;
+}
+
+/** Open transfers between other people. */
+export function CrewTransferList({
+  night,
+  transfers,
+}: {
+  night: NightView;
+  transfers: Transfer[];
+}): ReactNode {
+  const {t} = useTranslation();
+  const {getParticipant, getLabel} = useParticipants(night);
+  const {formatMoney} = useMoneyFormat();
+  return (
+    <Section title={t('settle.restOfCrew')}>
+      <ListCard>
+        {transfers.map(transfer => (
+          <ListRow
+            key={getTransferKey(transfer)}
+            leading={
+              <AvatarStack
+                size={32}
+                persons={[transfer.senderId, transfer.recipientId].map(
+                  getParticipant,
+                )}
+              />
+            }
+            title={t('settle.owes', {
+              sender: getLabel(transfer.senderId),
+              recipient: getLabel(transfer.recipientId),
+            })}
+            subtitle={t('settle.notSettled')}
+            trailing={
+              <Text variant="strong" isNumeric>
+                {formatMoney(transfer.amount, transfer.currency)}
+              </Text>
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function PaymentList({night}: {night: NightView}): ReactNode {
+  const {t} = useTranslation();
+  const {userId} = useSession();
+  const {getParticipant, getLabel} = useParticipants(night);
+  const {formatMoney} = useMoneyFormat();
+  const {undoPayment} = usePayments(night);
+
+  function describePayment({senderId, recipientId}: Payment): string {
+    const names = {
+      sender: getLabel(senderId),
+      recipient: getLabel(recipientId),
+    };
+    if (senderId === userId) {
+      return t('settle.youPaid', names);
+    }
+    return t(recipientId === userId ? 'settle.paidYou' : 'settle.paid', names);
+  }
+
+  return (
+    <Section
+      title={t('settle.payments')}
+      detail={t('settle.progress', {
+        settled: night.payments.length,
+        total: night.payments.length + night.transfers.length,
+      })}>
+      <ListCard>
+        {night.payments.map(payment => (
+          <ListRow
+            key={payment.id}
+            leading={
+              <AvatarStack
+                size={32}
+                persons={[payment.senderId, payment.recipientId].map(
+                  getParticipant,
+                )}
+              />
+            }
+            title={describePayment(payment)}
+            subtitle={joinDetails(
+              formatMoney(payment.amount, payment.currency),
+              t(
+                night.pendingIds.has(payment.id)
+                  ? 'sync.notSent'
+                  : 'bills.settled',
+              ),
+            )}
+            trailing={
+              isParty(payment, userId) ? (
+                <TextButton
+                  label={t('settle.undoPayment')}
+                  onPress={() => undoPayment(payment.id)}
+                />
+              ) : (
+                <Icon name="circleCheck" color="accentText" />
+              )
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

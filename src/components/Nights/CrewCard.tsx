@@ -1,0 +1,51 @@
+import {isNightOver} from '@nightjar/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSession} from '../../context/SessionContext';
+import type {NightView} from '../../hooks/useNight';
+import {joinDetails} from '../../i18n/labels';
+import {RSVP_ROW_ID} from '../../services/sync/operations/nights';
+import {findMember} from '../../utils/nights';
+import {Column, ListCard, Text} from '../shared';
+import {RsvpBar} from './RsvpBar';
+import {RsvpButtons} from './RsvpButtons';
+
+export function CrewCard({night}: {night: NightView}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {outbox, userId} = useSession();
+  const nightId = night.id;
+  const isOver = isNightOver(night.state);
+  const unansweredCount = night.members.filter(
+    member => member.rsvp === 'none',
+  ).length;
+  const inviteCount = night.invitedUserIds.length;
+  const openAnswers = joinDetails(
+    unansweredCount > 0 && t('rsvp.unanswered', {count: unansweredCount}),
+    inviteCount > 0 && t('invites.invited', {count: inviteCount}),
+  );
+
+  return (
+    <ListCard>
+      <Column padding="md" gap="md">
+        <RsvpBar
+          members={night.members}
+          onPress={() => navigation.navigate('Crew', {nightId})}
+        />
+        {!isOver && openAnswers !== '' && (
+          <Text variant="footnote" color="muted">
+            {openAnswers}
+          </Text>
+        )}
+        {night.state !== 'cancelled' && (
+          <RsvpButtons
+            value={findMember(night, userId)?.rsvp}
+            isPending={night.pendingIds.has(RSVP_ROW_ID)}
+            onChange={rsvp => outbox.enqueue('setRsvp', {nightId, rsvp})}
+          />
+        )}
+      </Column>
+    </ListCard>
+  );
+}

@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ColorSchemeContext} from '../../context/ThemeContext';
+import {useTimeFormat} from '../../hooks/useTimeFormat';
+import {getNightTitle} from '../../i18n/labels';
+import type {ListedNight} from '../../services/sync/nightList';
+import {getPalette} from '../../theme/palettes';
+import {radii, spacing} from '../../theme/tokens';
+import {listGoingMembers} from '../../utils/nights';
+import {
+  AvatarStack,
+  Column,
+  LivePill,
+  NightPoster,
+  PendingPill,
+  Row,
+  Text,
+  Touchable,
+} from '../shared';
+import {BalancePills} from './BalancePills';
+
+export function LiveNightCard({night}: {night: ListedNight}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatLabelledTime} = useTimeFormat(night.city);
+  const {shadow} = getPalette(night.id);
+  const subtitle = t('nights.since', {
+    time: formatLabelledTime(night.startedAt ?? night.startsAt),
+  });
+
+  return (
+    <ColorSchemeContext value="dark">
+      <Touchable
+        style={[styles.card, {backgroundColor: shadow}]}
+        onPress={() => navigation.navigate('NightDetail', {nightId: night.id})}>
+        <NightPoster night={night} height={156} />
+        <Column gap="sm" style={styles.details}>
+          <Row gap="md">
+            <Column grow>
+              <Text variant="title2" color="onPoster" numberOfLines={2}>
+                {getNightTitle(t, night)}
+              </Text>
+              <Text variant="footnote" color="onPosterMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            </Column>
+            <AvatarStack persons={listGoingMembers(night)} ringColor={shadow} />
+          </Row>
+          <BalancePills transfers={night.transfers} />
+          {night.isPending && (
+            <Row>
+              <PendingPill />
+            </Row>
+          )}
+        </Column>
+        <Row justify="space-between" style={styles.overlay}>
+          <LivePill />
+        </Row>
+      </Touchable>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {overflow: 'hidden', borderRadius: radii.xl},
+  overlay: {
+    position: 'absolute',
+    top: spacing.lg,
+    left: spacing.lg,
+    right: spacing.lg,
+  },
+  details: {margin: spacing.lg, marginTop: spacing.sm},
+});

@@ -1,0 +1,90 @@
+import {isNightOver} from '@nightjar/domain';
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {NightView} from '../../hooks/useNight';
+import {getNightTitle} from '../../i18n/labels';
+import type {ScreenProps} from '../../navigation/types';
+import {getPalette} from '../../theme/palettes';
+import {spacing} from '../../theme/tokens';
+import {InviteSheet} from '../Invites/InviteSheet';
+import {
+  Button,
+  Column,
+  HeroScreen,
+  IconButton,
+  NightBoundary,
+  SyncBanner,
+  useSheet,
+} from '../shared';
+import {CrewCard} from './CrewCard';
+import {NightActionBar} from './NightActionBar';
+import {NightHero} from './NightHero';
+import {NightMenuSheet} from './NightMenuSheet';
+
+export function NightDetailScreen({
+  route,
+}: ScreenProps<'NightDetail'>): ReactNode {
+  const {nightId, isInviting} = route.params;
+  const {openSheet} = useSheet();
+
+  useEffect(() => {
+    if (isInviting) {
+      openSheet(<InviteSheet nightId={nightId} />);
+    }
+  }, [isInviting, nightId, openSheet]);
+
+  return (
+    <NightBoundary nightId={nightId}>
+      {night => <NightDetail night={night} />}
+    </NightBoundary>
+  );
+}
+
+function NightDetail({night}: {night: NightView}): ReactNode {
+  const {t} = useTranslation();
+  const {openSheet} = useSheet();
+  const openInviteSheet = (): void =>
+    openSheet(<InviteSheet nightId={night.id} />);
+
+  return (
+    <HeroScreen
+      title={getNightTitle(t, night)}
+      palette={getPalette(night.id)}
+      actions={
+        <>
+          {!isNightOver(night.state) && (
+            <IconButton
+              tone="scrim"
+              icon="userPlus"
+              label={t('invites.invitePeople')}
+              onPress={openInviteSheet}
+            />
+          )}
+          <IconButton
+            tone="scrim"
+            icon="ellipsis"
+            label={t('common.more')}
+            onPress={() => openSheet(<NightMenuSheet night={night} />)}
+          />
+        </>
+      }
+      footer={
+        <NightActionBar night={night}>
+          {night.state === 'planning' && (
+            <Button
+              grow
+              icon="userPlus"
+              label={t('invites.inviteCrew')}
+              onPress={openInviteSheet}
+            />
+          )}
+        </NightActionBar>
+      }>
+      <NightHero night={night} />
+      <SyncBanner />
+      <Column hasGutter style={{marginTop: spacing.md}}>
+        <CrewCard night={night} />
+      </Column>
+    </HeroScreen>
+  );
+}

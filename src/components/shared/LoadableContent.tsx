@@ -1,0 +1,56 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Loadable} from '../../hooks/Loadable';
+import {getErrorMessage} from '../../i18n/labels';
+import {PALETTES} from '../../theme/palettes';
+import {EmptyState} from './EmptyState';
+import {ListSkeleton} from './Skeleton';
+
+interface LoadingStateProps {
+  source: Loadable<unknown>;
+  skeleton?: ReactNode;
+  errorTitle?: string;
+}
+
+export function hasFailed(source: Loadable<unknown>): boolean {
+  return source.isPaused || (source.error !== null && !source.isFetching);
+}
+
+/** What to show while `source` has no data: the skeleton, or the failure with a retry. */
+export function LoadingState({
+  source,
+  skeleton = <ListSkeleton />,
+  errorTitle,
+}: LoadingStateProps): ReactNode {
+  const {t} = useTranslation();
+  if (!hasFailed(source)) {
+    return skeleton;
+  }
+  return (
+    <EmptyState
+      icons={['cloudArrowUp', 'rotateRight']}
+      scene="hills"
+      palette={PALETTES.lagoon}
+      title={
+        errorTitle ??
+        t(source.isPaused ? 'sync.offlineTitle' : 'common.loadFailed')
+      }
+      message={
+        source.isPaused ? t('sync.notCached') : getErrorMessage(t, source.error)
+      }
+      action={{label: t('common.retry'), onPress: source.refetch}}
+    />
+  );
+}
+
+/** Renders `children` once `source` has data, cached or fresh. */
+export function LoadableContent<Data>({
+  children,
+  ...props
+}: LoadingStateProps & {
+  source: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  const {data} = props.source;
+  return data === undefined ? <LoadingState {...props} /> : children(data);
+}

@@ -1,0 +1,14 @@
+export const LANGUAGE_NAMES = {en: 'English'};
+
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+function isLanguage(code: string): code is Language {
+  return code in LANGUAGE_NAMES;
+}
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES).filter(isLanguage);
+
+/** The first supported code, or English. */
+export function selectLanguage(preferredCodes: string[]): Language {
+  return preferredCodes.find(isLanguage) ?? 'en';
+}

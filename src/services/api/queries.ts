@@ -1,0 +1,41 @@
+import type {DataTag, QueryClient, QueryKey} from '@tanstack/react-query';
+import type {Unsubscribe} from '../device/system';
+import type {ApiClient} from './ApiClient';
+
+export interface QuerySource {
+  api: ApiClient;
+  queryClient: QueryClient;
+}
+
+/** A cache key, typed with its data, and the function that fetches it. */
+export interface Query<Data> {
+  queryKey: DataTag<QueryKey, Data>;
+  queryFn: () => Promise<Data>;
+}
+
+/** Options for a result that is not worth keeping on the device, such as a search. */
+export const TRANSIENT = {gcTime: 5 * 60_000, meta: {isTransient: true}};
+
+export function defineQuery<Data>(
+  queryKey: QueryKey,
+  queryFn: () => Promise<Data>,
+): Query<Data> {
+  return {queryKey: queryKey as DataTag<QueryKey, Data>, queryFn};
+}
+
+/** Calls `listener` when a query whose key starts with one of `resources` receives data. */
+export function subscribeToData(
+  queryClient: QueryClient,
+  resources: string[],
+  listener: () => void,
+): Unsubscribe {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      resources.includes(event.query.queryKey[0])
+    ) {
+      listener();
+    }
+  });
+}

@@ -1,0 +1,8 @@
+import Share from 'react-native-share';
+import type {ShareSheet} from '../device/system';
+
+export const shareSheet: ShareSheet = {
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
+};

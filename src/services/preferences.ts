@@ -1,0 +1,35 @@
+import {v4 as generateUuid} from 'uuid';
+import type {Language} from '../i18n/languages';
+import type {ColorScheme} from '../theme/colors';
+import type {Services} from './Services';
+import {SettingsStore} from './storage/SettingsStore';
+import {StorageScope} from './storage/StorageScope';
+
+/** Settings of the installation. They outlive a sign-out. */
+export interface Preferences {
+  installationId: string;
+  theme: ColorScheme | 'system';
+  language: Language | 'system';
+  /** The code of an opened invite link, kept through sign-up and restarts. */
+  pendingInviteCode: string | null;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  installationId: '',
+  theme: 'system',
+  language: 'system',
+  pendingInviteCode: null,
+};
+
+export async function loadPreferences({
+  storage,
+}: Services): Promise<SettingsStore<Preferences>> {
+  const store = await SettingsStore.load(
+    new StorageScope(storage, 'device:'),
+    DEFAULT_PREFERENCES,
+  );
+  if (store.getValue().installationId === '') {
+    await store.update({installationId: generateUuid()});
+  }
+  return store;
+}

@@ -1,0 +1,65 @@
+import {getCachedNight, getNightQuery} from '../api/nights';
+import {subscribeToData, type QuerySource} from '../api/queries';
+import type {Unsubscribe} from '../device/system';
+import {isContainedIn} from './applyOperations';
+import {operationDefinitions, type Operation} from './operations';
+import type {Outbox} from './Outbox';
+import {refreshToRevision} from './refreshToRevision';
+
+/** Keeps each acknowledged operation until the cache contains its write, so that nothing flickers. */
+export function trackAcknowledgements(
+  source: QuerySource,
+  outbox: Outbox,
+): Unsubscribe {
+  const refreshedOperations = new WeakSet<Operation>();
+
+  function checkOperations(): void {
+    for (const operation of outbox.operations.getValue()) {
+      const {nightId, state} = operation;
+      if (nightId === null || state.status !== 'acknowledged') {
+        continue;
+      }
+      if (isCached(source, operation, nightId)) {
+        // Removing calls this listener again for the remaining operations.
+        outbox.remove(operation);
+        return;
+      }
+      if (!refreshedOperations.has(operation)) {
+        refreshedOperations.add(operation);
+        refreshCaches(operation, nightId, state.revision);
+      }
+    }
+  }
+
+  async function refreshCaches(
+    operation: Operation,
+    nightId: string,
+    revision: number,
+  ): Promise<void> {
+    await refreshToRevision(source, getNightQuery(source, nightId), revision);
+    if (getCachedNight(source, nightId) === null) {
+      outbox.remove(operation);
+    }
+  }
+
+  checkOperations();
+  const subscriptions = [
+    outbox.operations.subscribe(checkOperations),
+    subscribeToData(source.queryClient, ['night'], checkOperations),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+function isCached(
+  source: QuerySource,
+  operation: Operation,
+  nightId: string,
+): boolean {
+  const definition = operationDefinitions[operation.type];
+  const night = getCachedNight(source, nightId);
+  if (night === null) {
+    // The user has lost access, unless the null predates their joining.
+    return definition.createNight === undefined;
+  }
+  return isContainedIn(operation, night?.revision ?? 0);
+}

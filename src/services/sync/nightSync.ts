@@ -1,0 +1,100 @@
+import {DAY_MS} from '@nightjar/domain';
+import type {Night, NightSummary} from '../api/generated';
+import {getInvitesQuery} from '../api/invites';
+import {
+  getCachedNight,
+  getCachedNights,
+  getNightListQuery,
+  getNightQuery,
+  setCachedNight,
+} from '../api/nights';
+import type {QuerySource} from '../api/queries';
+import type {Connection} from './connection';
+import {updateMember} from './operations/nights';
+import {refreshToRevision} from './refreshToRevision';
+
+export interface NightEvent {
+  nightId: string;
+  revision: number;
+}
+
+/** Nights that started within this period, or start later, are kept ready for offline use. */
+const PREFETCH_PERIOD_MS = 7 * DAY_MS;
+
+/** Applies `update` when the event directly follows the cache, and refetches after a gap. */
+export function applyNightEvent(
+  source: QuerySource,
+  {nightId, revision}: NightEvent,
+  update: (night: Night) => Night,
+): void {
+  const night = getCachedNight(source, nightId);
+  if (night?.revision === revision - 1) {
+    setCachedNight(source, {...update(night), revision});
+  } else {
+    refreshToRevision(source, getNightQuery(source, nightId), revision);
+  }
+}
+
+export function listenToNightEvents(
+  source: QuerySource,
+  connection: Connection,
+): void {
+  connection.on('night:update', ({nightId, revision}) =>
+    refreshToRevision(source, getNightQuery(source, nightId), revision),
+  );
+  connection.on('rsvp:update', event =>
+    applyNightEvent(source, event, night =>
+      updateMember(night, event.userId, {rsvp: event.rsvp}),
+    ),
+  );
+  connection.on('invite:update', () =>
+    source.queryClient.invalidateQueries({
+      queryKey: getInvitesQuery(source).queryKey,
+    }),
+  );
+}
+
+/** Refetches what changed while no events arrived. Returns the nights that are kept for offline use. */
+export async function catchUpNights(
+  source: QuerySource,
+  now: number,
+): Promise<NightSummary[]> {
+  const {queryClient, api} = source;
+  const [list, formerNights] = await Promise.all([
+    queryClient.fetchInfiniteQuery({
+      ...getNightListQuery(source),
+      staleTime: 0,
+    }),
+    api.request('GET /me/former-nights', {}),
+  ]);
+  const summaries = list.pages.flatMap(page => page.nights);
+  const cachedNights = getCachedNights(queryClient);
+  const offlineNights = summaries.filter(
+    summary =>
+      cachedNights.has(summary.id) ||
+      Date.parse(summary.startsAt) > now - PREFETCH_PERIOD_MS,
+  );
+
+  const changedIds = [...offlineNights, ...formerNights.nights]
+    .filter(summary => !isCurrent(cachedNights.get(summary.id), summary))
+    .map(summary => summary.id);
+  const listedIds = new Set(
+    [...summaries, ...formerNights.nights].map(night => night.id),
+  );
+  const unlistedIds = [...cachedNights]
+    .filter(([id, night]) => night && !listedIds.has(id))
+    .map(([id]) => id);
+  await Promise.all(
+    [...changedIds, ...unlistedIds].map(id =>
+      queryClient.fetchQuery({...getNightQuery(source, id), staleTime: 0}),
+    ),
+  );
+  return offlineNights;
+}
+
+function isCurrent(
+  night: Night | null | undefined,
+  summary: NightSummary,
+): boolean {
+  return Boolean(night && night.revision >= summary.revision);
+}
