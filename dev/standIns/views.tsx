@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useTheme} from '../../src/context/ThemeContext';
+import type {
+  DateTimeInputProps,
+  GradientProps,
+} from '../../src/services/device/views';
+
+export function Gradient({
+  colors,
+  locations,
+  style,
+  children,
+}: GradientProps): ReactNode {
+  const stops = locations.map(
+    (location, index) => `${colors[index]} ${location * 100}%`,
+  );
+  return (
+    <View style={style}>
+      <div
+        style={{
+          position: 'absolute',
+          inset: 0,
+          background: `linear-gradient(45deg, ${stops.join()})`,
+        }}
+      />
+      {children}
+    </View>
+  );
+}
+
+export function DateTimeInput({
+  mode,
+  label,
+  value,
+  minimumDate,
+  onChange,
+}: DateTimeInputProps): ReactNode {
+  const {colors, scheme} = useTheme();
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={value}
+      min={minimumDate}
+      onChange={event =>
+        event.target.validity.valid &&
+        event.target.value &&
+        onChange(event.target.value)
+      }
+      style={{
+        height: 42,
+        padding: '0 10px',
+        border: `1px solid ${colors.border}`,
+        borderRadius: 12,
+        background: colors.input,
+        color: colors.text,
+        colorScheme: scheme,
+        font: '600 15px Roboto, system-ui',
+      }}
+    />
+  );
+}
