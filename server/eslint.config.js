@@ -4,7 +4,7 @@ import {readdirSync} from 'node:fs';
 import typescriptEslint from 'typescript-eslint';
 
 const BASE_MODULES = ['memberships', 'notifications'];
-const COMPOSING_MODULES = ['nightSnapshots', 'recaps', 'stats', 'accounts'];
+const COMPOSING_MODULES = ['nightSnapshots', 'stats', 'accounts'];
 const featureModules = readdirSync(
   new URL('src/modules', import.meta.url),
 ).filter(name => ![...COMPOSING_MODULES, 'index.ts'].includes(name));

@@ -9,8 +9,9 @@ import {createApiRouter} from './http/apiRouter';
 import {createErrorHandler} from './http/errorHandler';
 import {createRateLimiters} from './http/rateLimits';
 import {startIntervalJob} from './intervalJob';
-import {clientEvents, routes} from './modules';
+import {routes} from './modules';
 import {createPagesRouter} from './pages/router';
+import {clientEvents} from './realtime/clientEvents';
 import {acceptConnections} from './realtime/connections';
 
 export interface App {

@@ -4,6 +4,7 @@ import type {CommitQueue} from './db/commitQueue';
 import type {Db} from './db/connection';
 import type {RateLimiters} from './http/rateLimits';
 import type {Mailer} from './mail/mailer';
+import type {AppleClient} from './modules/auth/appleClient';
 import type {PushService} from './modules/notifications/pushService';
 import type {Realtime} from './realtime/realtime';
 
@@ -22,6 +23,8 @@ export interface Dependencies {
   mailer: Mailer;
   realtime: Realtime;
   pushService: PushService;
+  /** Null when Sign in with Apple is not configured. */
+  appleClient: AppleClient | null;
 }
 
 export interface AppContext extends Dependencies {
@@ -33,7 +36,12 @@ export interface Session {
   userId: string;
 }
 
-export interface SessionContext extends AppContext, Session {}
+/** `userId` is the caller, on whose behalf a service acts. */
+export interface UserContext extends AppContext {
+  userId: string;
+}
+
+export interface SessionContext extends UserContext, Session {}
 
 /** Available inside a transaction only. */
 export interface Transaction {
@@ -43,4 +51,4 @@ export interface Transaction {
 }
 
 export interface TransactionContext extends AppContext, Transaction {}
-export interface WriteContext extends SessionContext, Transaction {}
+export interface WriteContext extends UserContext, Transaction {}

@@ -4,6 +4,7 @@ import type {Clock, Dependencies} from './context';
 import {createCommitQueue} from './db/commitQueue';
 import {openDatabase} from './db/connection';
 import {createSmtpMailer} from './mail/mailer';
+import {createAppleClient, type AppleClient} from './modules/auth/appleClient';
 import {createSocketPushService} from './modules/notifications/pushService';
 import {Realtime} from './realtime/realtime';
 
@@ -23,6 +24,19 @@ export function createDependencies(
     realtime,
     logger: pino({level: config.LOG_LEVEL}),
     mailer: createSmtpMailer(config),
+    appleClient: createConfiguredAppleClient(config),
     pushService: createSocketPushService({db, commitQueue, clock, realtime}),
   };
+}
+
+function createConfiguredAppleClient(config: Config): AppleClient | null {
+  const {
+    IOS_BUNDLE_ID: clientId,
+    APPLE_TEAM_ID: teamId,
+    APPLE_KEY_ID: keyId,
+    APPLE_PRIVATE_KEY: privateKey,
+  } = config;
+  return teamId && keyId && privateKey
+    ? createAppleClient({clientId, teamId, keyId, privateKey})
+    : null;
 }

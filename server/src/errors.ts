@@ -3,6 +3,7 @@ import type {z} from 'zod';
 export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_code: 400,
+  invalid_identity_token: 400,
   invalid_photo: 400,
   limit_exceeded: 400,
   unauthorized: 401,
@@ -21,6 +22,7 @@ export const ERROR_STATUSES = {
   photo_too_large: 413,
   rate_limited: 429,
   internal_error: 500,
+  apple_unavailable: 503,
   mail_unavailable: 503,
   storage_unavailable: 503,
 } as const;

@@ -46,7 +46,7 @@ export function seedCrew(context: TransactionContext): SeedCrew {
         paymentHandles: PAYMENT_HANDLES[displayName],
         createdAt: context.now,
       });
-    return [displayName, {...context, userId: user.id, sessionId: 'seed'}];
+    return [displayName, {...context, userId: user.id}];
   });
   return Object.fromEntries(entries) as SeedCrew;
 }

@@ -1,6 +1,7 @@
 import {writeFileSync} from 'node:fs';
 import {createOpenApiDocument} from '../http/openApi';
-import {clientEvents, routes, serverEvents} from '../modules';
+import {routes, serverEvents} from '../modules';
+import {clientEvents} from '../realtime/clientEvents';
 
 const document = createOpenApiDocument(routes, clientEvents, serverEvents);
 writeFileSync('openapi.json', `${JSON.stringify(document, null, 2)}\n`);

@@ -1,8 +1,8 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {
   AppContext,
-  SessionContext,
   Transaction,
+  UserContext,
   WriteContext,
 } from '../context';
 import {ApiError} from '../errors';
@@ -58,7 +58,7 @@ export async function runTransaction<Context extends AppContext, Result>(
 
 /** Stores the result with the write, so a replay returns it and changes nothing. */
 export function runIdempotentTransaction<Result>(
-  context: SessionContext,
+  context: UserContext,
   {id, name}: OperationKey,
   write: (context: WriteContext) => Result,
 ): Promise<Result> {

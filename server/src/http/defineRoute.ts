@@ -30,7 +30,7 @@ export interface Route extends RouteDeclaration {
     context: AppContext,
     request: Request,
     response: Response,
-  ) => Promise<void>;
+  ) => Awaitable<void>;
 }
 
 interface RouteInput<Params, Query, Body> {
@@ -38,6 +38,7 @@ interface RouteInput<Params, Query, Body> {
   query: z.output<Query>;
   body: z.output<Body>;
   request: Request;
+  response: Response;
 }
 
 type Awaitable<Value> = Value | Promise<Value>;
@@ -63,7 +64,9 @@ export function definePublicRoute<
     ...declaration,
     access: 'public',
     respond: async (context, request, response) => {
-      response.json(await handle(context, parseRequest(declaration, request)));
+      response.json(
+        await handle(context, parseRequest(declaration, request, response)),
+      );
     },
   };
 }
@@ -87,7 +90,10 @@ export function defineRoute<
     respond: async (context, request, response) => {
       const sessionContext = await authenticateRequest(context, request);
       response.json(
-        await handle(sessionContext, parseRequest(declaration, request)),
+        await handle(
+          sessionContext,
+          parseRequest(declaration, request, response),
+        ),
       );
     },
   };
@@ -133,12 +139,14 @@ function parseRequest<
 >(
   {params, query, body}: RouteDeclaration<Params, Query, Body>,
   request: Request,
+  response: Response,
 ): RouteInput<Params, Query, Body> {
   return {
     params: params && parseInput(params, request.params),
     query: query && parseInput(query, omitEmptyValues(request.query)),
     body: body && parseInput(body, request.body ?? {}),
     request,
+    response,
   } as RouteInput<Params, Query, Body>;
 }
 

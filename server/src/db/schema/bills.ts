@@ -16,7 +16,7 @@ export const bills = sqliteTable(
     id: text().primaryKey(),
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     authorId: text()
       .notNull()
       .references(() => users.id),
@@ -33,6 +33,7 @@ export const bills = sqliteTable(
     tip: integer().notNull(),
     participantIds: text({mode: 'json'}).$type<string[]>().notNull(),
     treatingMemberId: text(),
+    receiptPhotoId: text(),
     createdAt: integer().notNull(),
   },
   table => [index('bills_night_id').on(table.nightId)],
@@ -70,7 +71,7 @@ export const guests = sqliteTable(
     id: text().primaryKey(),
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     displayName: text().notNull(),
   },
   table => [index('guests_night_id').on(table.nightId)],
@@ -82,7 +83,7 @@ export const payments = sqliteTable(
     id: text().primaryKey(),
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     senderId: text().notNull(),
     recipientId: text().notNull(),
     amount: integer().notNull(),

@@ -14,7 +14,7 @@ export const inviteLinks = sqliteTable(
     linkCode: text().primaryKey(),
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     inviterId: text()
       .notNull()
       .references(() => users.id),
@@ -29,7 +29,7 @@ export const invites = sqliteTable(
     id: text().primaryKey(),
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     inviterId: text()
       .notNull()
       .references(() => users.id),

@@ -36,7 +36,7 @@ export const memberships = sqliteTable(
   {
     nightId: text()
       .notNull()
-      .references(() => nights.id),
+      .references(() => nights.id, {onDelete: 'cascade'}),
     userId: text()
       .notNull()
       .references(() => users.id),
@@ -44,6 +44,8 @@ export const memberships = sqliteTable(
     rsvp: text({enum: RSVPS}).notNull(),
     lateMinutes: integer(),
     homeAt: integer(),
+    /** The sequence of the last message that the user has read. */
+    readSequence: integer().notNull().default(0),
     /** The night's revision when the user last joined; orders members by seniority. */
     joinedRevision: integer().notNull(),
   },

@@ -15,7 +15,7 @@ export const notifications = sqliteTable(
       .notNull()
       .references(() => users.id),
     collapseKey: text().notNull(),
-    actorId: text(),
+    actorId: text().notNull(),
     payload: text().notNull(),
     createdAt: integer().notNull(),
   },

@@ -19,6 +19,8 @@ export const users = sqliteTable('users', {
   birthDate: text(),
   homeCity: text({enum: CITY_IDS}),
   photoId: text(),
+  appleSubject: text().unique('users_apple_subject'),
+  appleRefreshToken: text(),
   paymentHandles: text({mode: 'json'})
     .$type<PaymentHandles>()
     .notNull()

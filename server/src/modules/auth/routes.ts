@@ -1,11 +1,15 @@
+import {z} from 'zod';
+import {runTransaction} from '../../db/transactions';
 import {
   definePublicRoute,
-  defineWriteRoute,
+  defineRoute,
   type Route,
 } from '../../http/defineRoute';
 import {consumeRateLimit, getIpAddress} from '../../http/rateLimits';
 import {emptySchema} from '../../http/schemas';
+import {signInWithApple} from './appleSignIn';
 import {
+  appleSignInRequestSchema,
   codeVerificationSchema,
   magicLinkRequestSchema,
   signInSchema,
@@ -47,15 +51,42 @@ export const authRoutes: Route[] = [
       return signInWithCode(context, body);
     },
   ),
-  defineWriteRoute(
+  definePublicRoute(
+    {
+      method: 'post',
+      path: '/auth/apple',
+      summary: 'Exchange an Apple identity token for a session',
+      body: appleSignInRequestSchema,
+      response: signInSchema,
+    },
+    async (context, {body, request}) => {
+      await consumeRateLimit(
+        context.rateLimiters.signInCallsPerIp,
+        getIpAddress(request),
+      );
+      return signInWithApple(context, body);
+    },
+  ),
+  definePublicRoute(
+    {
+      method: 'get',
+      path: '/auth/providers',
+      summary: 'Tell which optional sign-in methods are configured',
+      response: z.object({apple: z.boolean()}),
+    },
+    ({appleClient}) => ({apple: appleClient !== null}),
+  ),
+  defineRoute(
     {
       method: 'post',
       path: '/auth/sign-out',
       summary: "Revoke the caller's session",
       response: emptySchema,
     },
-    context => {
-      revokeSession(context, context.sessionId);
+    async context => {
+      await runTransaction(context, transaction =>
+        revokeSession(transaction, context.sessionId),
+      );
       return {};
     },
   ),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {codeSchema, emailSchema} from '../../http/schemas';
+import {codeSchema, displayNameSchema, emailSchema} from '../../http/schemas';
 import {userSchema} from '../users/schemas';
 
 function isTimeZone(timeZone: string): boolean {
@@ -29,6 +29,17 @@ export const codeVerificationSchema = z.object({
   code: codeSchema,
 });
 
+export const appleSignInRequestSchema = ageCheckSchema.extend({
+  identityToken: z.string().min(1).max(8192),
+  nonce: z
+    .string()
+    .min(1)
+    .max(256)
+    .meta({description: 'The raw value; the token holds its SHA-256'}),
+  authorizationCode: z.string().max(1024).optional(),
+  displayName: displayNameSchema.optional(),
+});
+
 export const signInSchema = z
   .object({
     token: z.string(),
@@ -43,3 +54,4 @@ export type AgeCheck = z.infer<typeof ageCheckSchema>;
 export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
+export type AppleSignInRequest = z.infer<typeof appleSignInRequestSchema>;

@@ -6,6 +6,7 @@ import {
   nightParamsSchema,
   revisionSchema,
 } from '../../http/schemas';
+import {definePhotoRoute} from '../photos/definePhotoRoute';
 import {setClaim, splitItemQuantity, splitUnclaimedItems} from './claims';
 import {addGuest} from './participants';
 import {
@@ -16,10 +17,12 @@ import {
   unclaimedSplitSchema,
 } from './schemas';
 import {
+  attachReceipt,
   cancelTreat,
   createBill,
   deleteBill,
   editBill,
+  requireEditableBill,
   startTreat,
 } from './service';
 
@@ -63,6 +66,19 @@ export const billRoutes: Route[] = [
       summary: 'Delete a bill (author or payer)',
     },
     (context, {params}) => deleteBill(context, params.billId),
+  ),
+  definePhotoRoute(
+    {
+      ...billWrite,
+      method: 'put',
+      path: '/bills/{billId}/receipt',
+      summary: "Attach the receipt's photo (author or payer)",
+    },
+    {
+      authorize: (context, {billId}) => requireEditableBill(context, billId),
+      attachPhoto: (context, {billId}, photo) =>
+        attachReceipt(context, billId, photo.id),
+    },
   ),
   defineWriteRoute(
     {

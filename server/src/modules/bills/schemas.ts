@@ -117,6 +117,7 @@ export const billSchema = z
     items: z.array(itemSchema),
     participantIds: z.array(z.string()),
     treatingMemberId: z.string().nullable(),
+    receiptPhotoUrl: z.string().nullable(),
     shares: z.array(shareSchema),
     unclaimedAmount: z.int(),
     createdAt: instantSchema,

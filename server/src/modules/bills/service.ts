@@ -1,5 +1,5 @@
 import {findBillViolation, LIMITS} from '@nightjar/domain';
-import type {SessionContext, WriteContext} from '../../context';
+import type {UserContext, WriteContext} from '../../context';
 import type {Db} from '../../db/connection';
 import type {BillRow} from '../../db/schema/bills';
 import {
@@ -12,15 +12,13 @@ import type {Created, Revision} from '../../http/schemas';
 import {
   requireIdsOfNight,
   requireMember,
+  requireMemberIds,
   requireRole,
 } from '../memberships/authorization';
-import {
-  findMembership,
-  getNight,
-  listGoingMemberships,
-} from '../memberships/queries';
+import {getNight, listGoingMemberships} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
 import {notifyMembers} from '../notifications/service';
+import {deletePhoto, insertPhoto} from '../photos/storage';
 import {listParticipantIds} from './participants';
 import {
   countBills,
@@ -42,7 +40,7 @@ export function isBillVisible(
 }
 
 export function requireVisibleBill(
-  context: SessionContext,
+  context: UserContext,
   billId: string,
 ): BillRow {
   const storedBill = findBill(context.db, billId);
@@ -58,7 +56,7 @@ export function requireVisibleBill(
 }
 
 export function requireEditableBill(
-  context: SessionContext,
+  context: UserContext,
   billId: string,
 ): BillRow {
   const bill = requireVisibleBill(context, billId);
@@ -96,6 +94,7 @@ export function createBill(
       fields.participantIds ??
       (fields.state === 'open' ? listGoingIds(db, nightId) : []),
     treatingMemberId: fields.mode === 'treat' ? userId : null,
+    receiptPhotoId: null,
     createdAt: now,
   };
   validateBill(db, bill, items);
@@ -142,7 +141,25 @@ export function editBill(
 
 export function deleteBill(context: WriteContext, billId: string): Revision {
   const bill = requireEditableBill(context, billId);
+  deletePhoto(context, bill.receiptPhotoId);
   deleteBillRow(context.db, billId);
+  return publishNightUpdate(context, bill.nightId);
+}
+
+export function attachReceipt(
+  context: WriteContext,
+  billId: string,
+  photoId: string,
+): Revision {
+  const bill = requireEditableBill(context, billId);
+  deletePhoto(context, bill.receiptPhotoId);
+  insertPhoto(context.db, {
+    id: photoId,
+    purpose: 'receipt',
+    subjectId: billId,
+    uploaderId: context.userId,
+  });
+  updateBill(context.db, billId, {receiptPhotoId: photoId});
   return publishNightUpdate(context, bill.nightId);
 }
 
@@ -192,13 +209,7 @@ function listGoingIds(db: Db, nightId: string): string[] {
 /** A draft's amounts may be incomplete; they are checked when it opens. */
 function validateBill(db: Db, bill: BillRow, items: BillItemInput[]): void {
   const {nightId, payerId} = bill;
-  if (findMembership(db, {nightId, userId: payerId}) === undefined) {
-    throw new ApiError(
-      'invalid_request',
-      `payerId (${payerId}) is not a member of this night`,
-      'payerId',
-    );
-  }
+  requireMemberIds(db, nightId, 'payerId', [payerId]);
   requireIdsOfNight(
     'participantIds',
     bill.participantIds,

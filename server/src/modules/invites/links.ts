@@ -1,5 +1,5 @@
 import {DAY_MS, getNightEndTime} from '@nightjar/domain';
-import type {SessionContext, WriteContext} from '../../context';
+import type {UserContext, WriteContext} from '../../context';
 import type {InviteLinkRow, InviteRow} from '../../db/schema/invites';
 import {runTransaction} from '../../db/transactions';
 import {ApiError} from '../../errors';
@@ -41,7 +41,7 @@ export function issueInviteLink(
 }
 
 export async function redeemLinkCode(
-  context: SessionContext,
+  context: UserContext,
   linkCode: string,
 ): Promise<Invite> {
   const link = await limitFailedLookups(

@@ -1,5 +1,5 @@
 import {getNightState, isNightOver, LIMITS} from '@nightjar/domain';
-import type {SessionContext, WriteContext} from '../../context';
+import type {UserContext, WriteContext} from '../../context';
 import type {Db} from '../../db/connection';
 import type {InviteRow} from '../../db/schema/invites';
 import type {NightRow} from '../../db/schema/nights';
@@ -15,6 +15,7 @@ import {
   listNightMemberships,
 } from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
+import {postSystemMessage} from '../messages/service';
 import {notifyUser} from '../notifications/service';
 import {listCrewUsers} from '../users/queries';
 import {INVITE_LIFETIME_MS, isExpired, serializeInvite} from './previews';
@@ -65,7 +66,7 @@ export function requireInvitableNight(
   return night;
 }
 
-export function listInvites({db, userId, clock}: SessionContext): Invite[] {
+export function listInvites({db, userId, clock}: UserContext): Invite[] {
   const now = clock.now();
   return listPendingInvites(db, userId, now)
     .map(invite => ({invite, night: getNight(db, invite.nightId)}))
@@ -146,6 +147,7 @@ export function acceptInvite(
   requireCapacity('members per night', members.length, LIMITS.membersPerNight);
   updateInviteStatus(db, inviteId, 'accepted');
   publishInviteUpdate(context, invite);
+  postSystemMessage(context, night.id, 'joined');
   return joinNight(context, night.id, 'none');
 }
 
@@ -159,7 +161,7 @@ export function declineInvite(context: WriteContext, inviteId: string): void {
 }
 
 function requireOwnInvite(
-  {db, userId}: SessionContext,
+  {db, userId}: UserContext,
   inviteId: string,
 ): InviteRow {
   const invite = findInvite(db, inviteId);

@@ -1,8 +1,14 @@
 import {z} from 'zod';
 import {defineWriteRoute, type Route} from '../../http/defineRoute';
-import {idSchema, nightParamsSchema, revisionSchema} from '../../http/schemas';
+import {
+  emptySchema,
+  idSchema,
+  nightParamsSchema,
+  revisionSchema,
+} from '../../http/schemas';
 import {rsvpSchema} from './schemas';
 import {leaveNight, removeMember, setRsvp} from './service';
+import {sendHomeReminder} from './whereabouts';
 
 export const memberRoutes: Route[] = [
   defineWriteRoute(
@@ -15,6 +21,20 @@ export const memberRoutes: Route[] = [
       response: revisionSchema,
     },
     (context, {params, body}) => setRsvp(context, params.nightId, body.rsvp),
+  ),
+  defineWriteRoute(
+    {
+      method: 'post',
+      path: '/nights/{nightId}/home-reminders',
+      summary: 'Ask a member whether they are home',
+      params: nightParamsSchema,
+      body: z.object({userId: idSchema}),
+      response: emptySchema,
+    },
+    (context, {params, body}) => {
+      sendHomeReminder(context, params.nightId, body.userId);
+      return {};
+    },
   ),
   defineWriteRoute(
     {

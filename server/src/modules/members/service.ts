@@ -18,6 +18,7 @@ import {
   nightUpdateEvent,
   publishNightUpdate,
 } from '../memberships/revisions';
+import {postSystemMessage} from '../messages/service';
 import {deleteNightNotifications} from '../notifications/queries';
 import {notifyUser} from '../notifications/service';
 import {rsvpUpdateEvent} from './schemas';
@@ -70,6 +71,7 @@ export function setRsvp(
 
 export function leaveNight(context: WriteContext, nightId: string): Revision {
   requireMember(context, nightId);
+  postSystemMessage(context, nightId, 'left');
   return endMembership(context, nightId, context.userId, 'left');
 }
 

@@ -1,10 +1,16 @@
-import type {SessionContext} from '../../context';
+import type {UserContext} from '../../context';
+import type {Db} from '../../db/connection';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {ApiError} from '../../errors';
-import {findMembership, getNight, isActive} from './queries';
+import {
+  findMembership,
+  getNight,
+  isActive,
+  listNightMemberships,
+} from './queries';
 
 export function requireMember(
-  context: SessionContext,
+  context: UserContext,
   nightId: string,
 ): MembershipRow {
   const membership = requireCurrentOrFormerMember(context, nightId);
@@ -15,7 +21,7 @@ export function requireMember(
 }
 
 export function requireCurrentOrFormerMember(
-  {db, userId}: SessionContext,
+  {db, userId}: UserContext,
   nightId: string,
 ): MembershipRow {
   const membership = findMembership(db, {nightId, userId});
@@ -25,10 +31,7 @@ export function requireCurrentOrFormerMember(
   return membership;
 }
 
-export function requireHost(
-  context: SessionContext,
-  nightId: string,
-): NightRow {
+export function requireHost(context: UserContext, nightId: string): NightRow {
   requireMember(context, nightId);
   const night = getNight(context.db, nightId);
   requireRole(context, {host: night.hostId});
@@ -37,7 +40,7 @@ export function requireHost(
 
 /** Throws unless the caller holds one of the roles, as in `{author: bill.authorId, payer: bill.payerId}`. */
 export function requireRole(
-  {userId}: SessionContext,
+  {userId}: UserContext,
   userIdsByRole: Record<string, string | null>,
 ): void {
   if (!Object.values(userIdsByRole).includes(userId)) {
@@ -62,6 +65,20 @@ export function requireIdsOfNight(
       field,
     );
   }
+}
+
+/** Accepts former members, who remain on the stops, rounds and bills that name them. */
+export function requireMemberIds(
+  db: Db,
+  nightId: string,
+  field: string,
+  userIds: readonly string[],
+): void {
+  requireIdsOfNight(
+    field,
+    userIds,
+    listNightMemberships(db, nightId).map(membership => membership.userId),
+  );
 }
 
 function createMembershipError(nightId: string): ApiError {

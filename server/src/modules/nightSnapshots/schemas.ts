@@ -4,6 +4,7 @@ import {cityIdSchema, instantSchema} from '../../http/schemas';
 import {billSchema, guestSchema} from '../bills/schemas';
 import {formerMemberSchema, memberSchema} from '../members/schemas';
 import {paymentSchema, transferSchema} from '../payments/schemas';
+import {roundSchema, stopSchema} from '../stops/schemas';
 
 export const nightSummarySchema = z
   .object({
@@ -22,7 +23,9 @@ export const nightSummarySchema = z
     endedAt: instantSchema.nullable(),
     cancelledAt: instantSchema.nullable(),
     members: z.array(memberSchema),
+    stops: z.array(stopSchema),
     transfers: z.array(transferSchema),
+    unreadCount: z.int(),
   })
   .meta({id: 'NightSummary'});
 
@@ -31,6 +34,7 @@ export const nightSchema = nightSummarySchema
     formerMembers: z.array(formerMemberSchema),
     invitedUserIds: z.array(z.string()),
     guests: z.array(guestSchema),
+    rounds: z.array(roundSchema),
     bills: z.array(billSchema),
     payments: z.array(paymentSchema),
   })

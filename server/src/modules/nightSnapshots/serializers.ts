@@ -3,7 +3,7 @@ import type {NightRow} from '../../db/schema/nights';
 import {formatInstant, formatNullableInstant} from '../../time';
 import type {FormerMember, Member} from '../members/schemas';
 import type {MemberRow} from '../memberships/queries';
-import {getPhotoUrl} from '../users/service';
+import {getPhotoUrl} from '../photos/storage';
 import type {Night} from './schemas';
 
 export function serializeNightFields(

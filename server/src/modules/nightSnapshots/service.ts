@@ -1,6 +1,6 @@
 import {isParty} from '@nightjar/domain';
-import type {SessionContext} from '../../context';
-import type {NightRow} from '../../db/schema/nights';
+import type {UserContext} from '../../context';
+import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {slicePage, type Cursor} from '../../http/cursors';
 import {isBillVisible} from '../bills/service';
 import {listInviteeIds} from '../invites/queries';
@@ -12,7 +12,9 @@ import {
   listMembers,
   listUserMemberships,
 } from '../memberships/queries';
+import {countUnreadMessages} from '../messages/history';
 import {loadSettlement} from '../payments/settlement';
+import {listRounds, listStops} from '../stops/queries';
 import {listUserNights} from './queries';
 import {nightSummarySchema, type Night, type NightPage} from './schemas';
 import {
@@ -23,18 +25,12 @@ import {
 
 const PAGE_SIZE = 30;
 
-export function getNightSnapshot(
-  context: SessionContext,
-  nightId: string,
-): Night {
-  requireMember(context, nightId);
-  return buildSnapshot(context, getNight(context.db, nightId));
+export function getNightSnapshot(context: UserContext, nightId: string): Night {
+  const membership = requireMember(context, nightId);
+  return buildSnapshot(context, getNight(context.db, nightId), membership);
 }
 
-export function listNights(
-  context: SessionContext,
-  cursor?: Cursor,
-): NightPage {
+export function listNights(context: UserContext, cursor?: Cursor): NightPage {
   const {rows, nextCursor} = slicePage(
     listUserNights(context.db, context.userId, PAGE_SIZE + 1, cursor),
     PAGE_SIZE,
@@ -42,14 +38,14 @@ export function listNights(
   // Parsing strips the fields that a summary lacks.
   return {
     nights: rows.map(night =>
-      nightSummarySchema.parse(buildSnapshot(context, night)),
+      nightSummarySchema.parse(getNightSnapshot(context, night.id)),
     ),
     nextCursor,
   };
 }
 
 /** Nights that the caller left or was removed from and has a transfer or payment in. */
-export function listFormerNights(context: SessionContext): Night[] {
+export function listFormerNights(context: UserContext): Night[] {
   return listUserMemberships(context.db, context.userId)
     .filter(membership => !isActive(membership))
     .map(({nightId}) =>
@@ -59,8 +55,9 @@ export function listFormerNights(context: SessionContext): Night[] {
 }
 
 function buildSnapshot(
-  {db, userId, clock}: SessionContext,
+  {db, userId, clock}: UserContext,
   night: NightRow,
+  membership: MembershipRow,
 ): Night {
   const now = clock.now();
   const members = listMembers(db, night.id);
@@ -79,12 +76,15 @@ function buildSnapshot(
       .filter(member => !isActive(member))
       .map(serializeFormerMember),
     invitedUserIds: listInviteeIds(db, night.id, now),
+    stops: listStops(db, night.id, userId),
+    rounds: listRounds(db, night.id),
+    unreadCount: countUnreadMessages(db, membership, blockedIds),
   };
 }
 
 /** Holds the caller's own transfers and payments, and the other parties as `formerMembers`. */
 function buildFormerMemberSnapshot(
-  {db, userId, clock}: SessionContext,
+  {db, userId, clock}: UserContext,
   night: NightRow,
 ): Night {
   const members = listMembers(db, night.id);
@@ -112,5 +112,8 @@ function buildFormerMemberSnapshot(
     members: [],
     invitedUserIds: [],
     bills: [],
+    stops: [],
+    rounds: [],
+    unreadCount: 0,
   };
 }

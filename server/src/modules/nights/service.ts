@@ -8,6 +8,7 @@ import {joinNight} from '../members/service';
 import {requireHost} from '../memberships/authorization';
 import {findNight, updateNight} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
+import {postSystemMessage} from '../messages/service';
 import {notifyMembers} from '../notifications/service';
 import type {NewNight, NightChanges} from './schemas';
 
@@ -43,6 +44,7 @@ export function editNight(
       'planning',
     ]);
     updateNight(context.db, nightId, {startsAt, window});
+    postSystemMessage(context, nightId, 'rescheduled');
     notifyMembers(context, nightId, {kind: 'rescheduled'});
   }
   return publishNightUpdate(context, nightId);
@@ -61,6 +63,7 @@ export function startNight(
     ]) === 'planning'
   ) {
     updateNight(context.db, nightId, {startedAt});
+    postSystemMessage(context, nightId, 'started');
   }
   return publishNightUpdate(context, nightId);
 }
@@ -78,6 +81,7 @@ export function endNight(
     ]) === 'live'
   ) {
     updateNight(context.db, nightId, {endedAt});
+    postSystemMessage(context, nightId, 'ended');
   }
   return publishNightUpdate(context, nightId);
 }
@@ -95,6 +99,7 @@ export function cancelNight(
     ]) === 'planning'
   ) {
     updateNight(context.db, nightId, {cancelledAt});
+    postSystemMessage(context, nightId, 'cancelled');
     notifyMembers(context, nightId, {kind: 'cancelled'});
   }
   return publishNightUpdate(context, nightId);

@@ -54,7 +54,7 @@ export function createSocketPushService({
           userId,
           collapseKey,
           createdAt,
-          actorId: payload.actor?.userId ?? null,
+          actorId: payload.actor.userId,
           payload: JSON.stringify(payload),
         }),
       );
@@ -101,7 +101,5 @@ export function connectDevice(
 /** Messages collapse per night; the other kinds per night and actor. */
 function getCollapseKey({night, actor, detail}: PushPayload): string {
   const key = `${night.id}:${detail.kind}`;
-  return actor === null || detail.kind === 'message'
-    ? key
-    : `${key}:${actor.userId}`;
+  return detail.kind === 'message' ? key : `${key}:${actor.userId}`;
 }

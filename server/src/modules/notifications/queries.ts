@@ -1,5 +1,5 @@
 import {DAY_MS} from '@nightjar/domain';
-import {and, eq, gt, like, lte, sql} from 'drizzle-orm';
+import {and, eq, gt, inArray, like, lte, sql} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../db/connection';
 import {createRowPlaceholders} from '../../db/placeholders';
 import {sessions} from '../../db/schema/auth';
@@ -107,6 +107,36 @@ export function deleteNightNotifications(
       and(
         eq(notifications.userId, userId),
         like(notifications.collapseKey, `${nightId}:%`),
+      ),
+    )
+    .run();
+}
+
+export function deleteMessageNotifications(
+  db: Db,
+  senderId: string,
+  messageId: string,
+): void {
+  db.delete(notifications)
+    .where(
+      and(
+        eq(notifications.actorId, senderId),
+        sql`${notifications.payload} ->> '$.detail.messageId' = ${messageId}`,
+      ),
+    )
+    .run();
+}
+
+/** Deletes what either of the two users caused for the other. */
+export function deletePairNotifications(
+  db: Db,
+  userIds: [string, string],
+): void {
+  db.delete(notifications)
+    .where(
+      and(
+        inArray(notifications.userId, userIds),
+        inArray(notifications.actorId, userIds),
       ),
     )
     .run();

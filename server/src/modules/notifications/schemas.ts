@@ -10,7 +10,6 @@ const detailSchema = z.discriminatedUnion('kind', [
       'cancelled',
       'home',
       'homeReminder',
-      'recap',
     ]),
   }),
   z.object({kind: z.literal('rsvp'), rsvp: z.enum(RSVPS).exclude(['none'])}),
@@ -30,7 +29,7 @@ const detailSchema = z.discriminatedUnion('kind', [
 
 export const pushPayloadSchema = z.object({
   night: z.object({id: z.string(), title: z.string(), city: cityIdSchema}),
-  actor: z.object({userId: z.string(), displayName: z.string()}).nullable(),
+  actor: z.object({userId: z.string(), displayName: z.string()}),
   detail: detailSchema,
 });
 

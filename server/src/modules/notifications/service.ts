@@ -1,5 +1,5 @@
 import type {NotificationTopic} from '@nightjar/domain';
-import type {TransactionContext, WriteContext} from '../../context';
+import type {WriteContext} from '../../context';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {getNight} from '../memberships/queries';
 import {findRecipient, listNightRecipients, type Recipient} from './queries';
@@ -17,7 +17,6 @@ const TOPICS: Record<NotificationDetail['kind'], NotificationTopic> = {
   bill: 'bills',
   payment: 'bills',
   paymentReminder: 'bills',
-  recap: 'reminders',
 };
 
 /** Tells the night's other members what the caller did. */
@@ -50,16 +49,12 @@ export function notifyUser(
 }
 
 /** Sends after the commit, skipping the actor, their blocked pairs and anyone who muted the topic. */
-export function notifyRecipients(
-  {db, pushService, logger, afterCommit}: TransactionContext,
+function notifyRecipients(
+  {db, userId, pushService, logger, afterCommit}: WriteContext,
   recipients: Recipient[],
   payload: PushPayload,
 ): void {
-  const actorId = payload.actor?.userId;
-  const excludedIds =
-    actorId === undefined
-      ? new Set()
-      : listBlockedPairIds(db, actorId).add(actorId);
+  const excludedIds = listBlockedPairIds(db, userId).add(userId);
   const topic = TOPICS[payload.detail.kind];
   const subscribers = recipients.filter(
     ({id, mutedTopics}) => !excludedIds.has(id) && !mutedTopics.includes(topic),

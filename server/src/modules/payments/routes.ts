@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {defineWriteRoute, type Route} from '../../http/defineRoute';
+import {
+  defineRoute,
+  defineWriteRoute,
+  type Route,
+} from '../../http/defineRoute';
 import {
   createdSchema,
   currencySchema,
@@ -8,10 +12,20 @@ import {
   nightParamsSchema,
   revisionSchema,
 } from '../../http/schemas';
-import {newPaymentSchema} from './schemas';
+import {newPaymentSchema, transferSchema} from './schemas';
 import {recordPayment, sendPaymentReminder, undoPayment} from './service';
+import {listUserTransfers} from './settlement';
 
 export const paymentRoutes: Route[] = [
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me/transfers',
+      summary: "List the caller's open transfers in all nights",
+      response: z.object({transfers: z.array(transferSchema)}),
+    },
+    ({db, userId}) => ({transfers: listUserTransfers(db, userId)}),
+  ),
   defineWriteRoute(
     {
       method: 'post',

@@ -1,4 +1,4 @@
-import {computeSettlement, type Transfer} from '@nightjar/domain';
+import {computeSettlement, isParty, type Transfer} from '@nightjar/domain';
 import {groupBy} from '../../collections';
 import type {Db} from '../../db/connection';
 import {formatInstant} from '../../time';
@@ -9,7 +9,12 @@ import {
   listNightItems,
 } from '../bills/queries';
 import type {Bill, Guest} from '../bills/schemas';
-import type {MemberRow} from '../memberships/queries';
+import {
+  listMembers,
+  listUserMemberships,
+  type MemberRow,
+} from '../memberships/queries';
+import {getPhotoUrl} from '../photos/storage';
 import {listPayments} from './queries';
 import type {Payment} from './schemas';
 
@@ -48,6 +53,16 @@ export function loadSettlement(
   };
 }
 
+/** The user's open transfers in all nights, former ones included. */
+export function listUserTransfers(db: Db, userId: string): Transfer[] {
+  return listUserMemberships(db, userId)
+    .flatMap(
+      ({nightId}) =>
+        loadSettlement(db, nightId, listMembers(db, nightId)).transfers,
+    )
+    .filter(transfer => isParty(transfer, userId));
+}
+
 function loadBills(
   db: Db,
   nightId: string,
@@ -60,8 +75,9 @@ function loadBills(
     listNightClaims(db, nightId),
     claim => claim.itemId,
   );
-  return listBills(db, nightId).map(bill => ({
+  return listBills(db, nightId).map(({receiptPhotoId, ...bill}) => ({
     ...bill,
+    receiptPhotoUrl: getPhotoUrl(receiptPhotoId),
     createdAt: formatInstant(bill.createdAt),
     items: (itemsByBillId.get(bill.id) ?? []).map(({id, name, price, qty}) => ({
       id,

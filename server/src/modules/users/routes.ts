@@ -1,9 +1,25 @@
 import {z} from 'zod';
 import {runIdempotentTransaction} from '../../db/transactions';
-import {defineRoute, getOperationKey, type Route} from '../../http/defineRoute';
+import {
+  defineRoute,
+  defineWriteRoute,
+  getOperationKey,
+  type Route,
+} from '../../http/defineRoute';
+import {definePhotoRoute} from '../photos/definePhotoRoute';
 import {getUser} from './queries';
 import {personSchema, profileChangesSchema, userSchema} from './schemas';
-import {listCrew, serializeUser, updateProfile} from './service';
+import {
+  listCrew,
+  replaceProfilePhoto,
+  serializeUser,
+  updateProfile,
+} from './service';
+
+const photoWrite = {
+  path: '/me/photo',
+  response: z.object({photoUrl: z.string().nullable()}),
+};
 
 export const userRoutes: Route[] = [
   defineRoute(
@@ -35,6 +51,17 @@ export const userRoutes: Route[] = [
       );
       return serializeUser(getUser(context.db, context.userId));
     },
+  ),
+  definePhotoRoute(
+    {...photoWrite, method: 'put', summary: "Replace the caller's photo"},
+    {
+      attachPhoto: (context, _params, photo) =>
+        replaceProfilePhoto(context, photo.id),
+    },
+  ),
+  defineWriteRoute(
+    {...photoWrite, method: 'delete', summary: "Remove the caller's photo"},
+    context => replaceProfilePhoto(context, null),
   ),
   defineRoute(
     {

@@ -1,14 +1,11 @@
-import type {SessionContext, WriteContext} from '../../context';
+import type {UserContext, WriteContext} from '../../context';
 import type {UserRow} from '../../db/schema/users';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {listUserMemberships} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
-import {listCrewUsers, updateUser} from './queries';
+import {deletePhoto, getPhotoUrl, insertPhoto} from '../photos/storage';
+import {getUser, listCrewUsers, updateUser} from './queries';
 import type {Person, User} from './schemas';
-
-export function getPhotoUrl(photoId: string | null): string | null {
-  return photoId === null ? null : `/photos/${photoId}`;
-}
 
 export function serializePerson(
   user: Pick<UserRow, 'id' | 'displayName' | 'photoId'>,
@@ -61,8 +58,26 @@ export function updateProfile(
   }
 }
 
+export function replaceProfilePhoto(
+  context: WriteContext,
+  photoId: string | null,
+): Pick<User, 'photoUrl'> {
+  const {db, userId} = context;
+  deletePhoto(context, getUser(db, userId).photoId);
+  if (photoId !== null) {
+    insertPhoto(db, {
+      id: photoId,
+      purpose: 'avatar',
+      subjectId: userId,
+      uploaderId: userId,
+    });
+  }
+  updateProfile(context, {photoId});
+  return {photoUrl: getPhotoUrl(photoId)};
+}
+
 /** The people to suggest when inviting. */
-export function listCrew({db, userId}: SessionContext): Person[] {
+export function listCrew({db, userId}: UserContext): Person[] {
   const blockedIds = listBlockedPairIds(db, userId);
   return listCrewUsers(db, userId)
     .filter(user => user.deletedAt === null && !blockedIds.has(user.id))

@@ -1,0 +1,73 @@
+import {and, eq, gt, like, lt, sql} from 'drizzle-orm';
+import type {AppContext} from '../../context';
+import {events, type EventRow} from '../../db/schema/events';
+import {slicePage} from '../../http/cursors';
+import {normalizeSearchText} from '../../searchText';
+import {formatInstant, formatNullableInstant} from '../../time';
+import {getPhotoUrl} from '../photos/storage';
+import type {CityEvent, EventPage, EventQuery} from './schemas';
+import {getListingPeriod} from './windows';
+
+const PAGE_SIZE = 30;
+
+export function listEvents(
+  {db, clock}: AppContext,
+  query: EventQuery,
+): EventPage {
+  const {city, category, cursor, search = ''} = query;
+  const {start, end} = getListingPeriod(query, clock.now());
+  const searchWords = normalizeSearchText(search).split(' ').filter(Boolean);
+  const matchingRows = db
+    .select()
+    .from(events)
+    .where(
+      and(
+        eq(events.city, city),
+        gt(events.listedUntil, start),
+        lt(events.startsAt, end),
+        category && eq(events.category, category),
+        cursor &&
+          sql`(${events.startsAt}, ${events.id}) > (${cursor.time}, ${cursor.id})`,
+        ...searchWords.map(word => like(events.searchText, `%${word}%`)),
+      ),
+    )
+    .orderBy(events.startsAt, events.id)
+    .limit(PAGE_SIZE + 1)
+    .all();
+  const {rows, nextCursor} = slicePage(matchingRows, PAGE_SIZE);
+  return {events: rows.map(serializeEvent), nextCursor};
+}
+
+function serializeEvent(event: EventRow): CityEvent {
+  const {
+    id,
+    city,
+    title,
+    description,
+    category,
+    venueName,
+    address,
+    lat,
+    lng,
+    priceFrom,
+    currency,
+    ticketUrl,
+  } = event;
+  return {
+    id,
+    city,
+    title,
+    description,
+    category,
+    venueName,
+    address,
+    lat,
+    lng,
+    priceFrom,
+    currency,
+    ticketUrl,
+    startsAt: formatInstant(event.startsAt),
+    endsAt: formatNullableInstant(event.endsAt),
+    imageUrl: getPhotoUrl(event.photoId),
+  };
+}
