@@ -1,3 +1,5 @@
+import type {View} from 'react-native';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -29,6 +31,16 @@ export interface Links {
   openUrl(url: string): Promise<void>;
 }
 
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+/** Each call also resolves when the user dismisses the sheet. */
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
+  /** Shares a picture of the mounted view. */
+  shareView(view: View): Promise<void>;
 }

@@ -1,5 +1,7 @@
-import type {ReactNode} from 'react';
+import type {Coordinates} from '@nightjar/domain';
+import type {ReactNode, Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {MapRegion} from '../../utils/mapRegion';
 
 /** A linear gradient from the bottom-left corner to the top-right corner. */
 export interface GradientProps {
@@ -19,4 +21,52 @@ export interface DateTimeInputProps {
   displayValue: string;
   minimumDate?: string;
   onChange: (value: string) => void;
+}
+
+export interface MapMarker {
+  /** Changes whenever `content` looks different, because native maps draw a marker once. */
+  id: string;
+  coordinates: Coordinates;
+  label: string;
+  /** Centred on `coordinates`. */
+  content: ReactNode;
+  onPress?: () => void;
+}
+
+/** The map fills its parent and follows the app's theme. */
+export interface MapViewProps {
+  /** The map moves there whenever it receives a new object. */
+  camera: MapRegion;
+  markers: MapMarker[];
+  showsUserLocation?: boolean;
+  /** A preview that ignores gestures. */
+  isStatic?: boolean;
+  /** Called when a movement ends. */
+  onRegionChange?: (region: MapRegion) => void;
+}
+
+export interface WebPageState {
+  url: string;
+  canGoBack: boolean;
+}
+
+export interface WebViewHandle {
+  goBack(): void;
+}
+
+/** The view fills its parent. */
+export interface WebViewProps {
+  url: string;
+  /** Decides each navigation. A refused address is never handed to another app. */
+  isUrlAllowed: (url: string) => boolean;
+  onPageChange: (page: WebPageState) => void;
+  /** From 0 to 1. */
+  onProgress: (progress: number) => void;
+  onError: () => void;
+  ref?: Ref<WebViewHandle>;
+}
+
+/** An inline keyboard that fills its parent. */
+export interface EmojiKeyboardProps {
+  onSelect: (emoji: string) => void;
 }

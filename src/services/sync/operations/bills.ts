@@ -66,6 +66,7 @@ export const billOperations: OperationDefinitions<BillPayloads> = {
         authorId: userId,
         items: attachClaims(bill.items, []),
         treatingMemberId: bill.mode === 'treat' ? userId : null,
+        receiptPhotoUrl: null,
         shares: [],
         unclaimedAmount: 0,
         createdAt: tappedAt,
