@@ -5,8 +5,14 @@ const service = 'app.nightjar.session';
 
 export const tokenStore: TokenStore = {
   async load() {
-    const entry = await Keychain.getGenericPassword({service});
-    return entry ? JSON.parse(entry.password) : null;
+    try {
+      const entry = await Keychain.getGenericPassword({service});
+      return entry ? JSON.parse(entry.password) : null;
+    } catch (error) {
+      // Android can invalidate the Keystore key. Signing in again replaces the entry.
+      console.warn('reading the keychain entry failed', error);
+      return null;
+    }
   },
   async save(credentials) {
     await Keychain.setGenericPassword(
