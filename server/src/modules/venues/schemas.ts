@@ -6,13 +6,9 @@ export const venueQuerySchema = z.object({
   lat: z.coerce.number().min(-90).max(90),
   lng: z.coerce.number().min(-180).max(180),
   type: z.enum(VENUE_TYPES).optional(),
-  search: z
-    .string()
-    .max(LIMITS.titleLength)
-    .optional()
-    .meta({
-      description: 'Word prefixes of the name, ignoring case and accents',
-    }),
+  search: z.string().max(LIMITS.titleLength).optional().meta({
+    description: 'Word prefixes of the name, ignoring case and accents',
+  }),
   limit: z.coerce.number().int().min(1).max(300).default(50),
 });
 
@@ -38,6 +34,15 @@ export const venueListSchema = z
   })
   .meta({id: 'VenueList'});
 
+export const venueFieldsSchema = z.object({
+  name: z.string().trim().min(1).max(LIMITS.titleLength),
+  type: z.enum(VENUE_TYPES),
+  address: z.string().trim().max(LIMITS.addressLength),
+  lat: venueQuerySchema.shape.lat,
+  lng: venueQuerySchema.shape.lng,
+});
+
+export type VenueFields = z.infer<typeof venueFieldsSchema>;
 export type VenueQuery = z.infer<typeof venueQuerySchema>;
 export type Venue = z.infer<typeof venueSchema>;
 export type VenueList = z.infer<typeof venueListSchema>;

@@ -1,34 +1,101 @@
-import {findCityAt, getDistanceMetres} from '@nightjar/domain';
-import {and, eq, like} from 'drizzle-orm';
+import {findCityAt, type CityId, type VenueType} from '@nightjar/domain';
+import {and, count, eq, like, sql} from 'drizzle-orm';
+import type {Dependencies} from '../../context';
 import type {Db} from '../../db/connection';
 import {venues} from '../../db/schema/venues';
+import {ApiError, requireFound} from '../../errors';
 import {normalizeSearchText} from '../../searchText';
-import type {VenueList, VenueQuery} from './schemas';
+import {findNearestVenues} from './nearest';
+import {updateVenueRow, venueColumns} from './queries';
+import type {Venue, VenueFields, VenueList, VenueQuery} from './schemas';
+
+export type VenueStore = Pick<Dependencies, 'db' | 'commitQueue'>;
+
+export interface CityVenueQuery {
+  city: CityId;
+  type?: VenueType;
+  search?: string;
+  limit: number;
+  offset?: number;
+}
 
 /** Venues of the city at the query's coordinates, nearest first. */
 export function listVenues(db: Db, query: VenueQuery): VenueList {
-  const city = findCityAt(query);
-  if (city === undefined) {
-    return {venues: [], attributions: []};
-  }
-  const rows = db
-    .select()
-    .from(venues)
-    .where(
-      and(
-        eq(venues.city, city),
-        query.type && eq(venues.type, query.type),
-        like(venues.searchText, `%${normalizeSearchText(query.search ?? '')}%`),
-      ),
-    )
-    .all()
-    .sort(
-      (left, right) =>
-        getDistanceMetres(query, left) - getDistanceMetres(query, right),
-    )
-    .slice(0, query.limit);
+  const rows = findCityAt(query) ? findNearestVenues(db, query) : [];
+  const credits = [...new Set(rows.map(row => row.attribution))]
+    .flatMap(attribution => attribution.split(/\s*;\s*/))
+    .filter(credit => credit !== '');
   return {
-    venues: rows.map(row => ({...row, id: String(row.id)})),
-    attributions: [...new Set(rows.map(row => row.source))],
+    venues: rows.map(row => row.venue),
+    attributions: [...new Set(credits)],
   };
+}
+
+/** One page of a city's venues in name order, with the number that match. */
+export function searchCityVenues(
+  db: Db,
+  {city, type, search = '', limit, offset = 0}: CityVenueQuery,
+): {venues: Venue[]; totalCount: number} {
+  const condition = and(
+    eq(venues.city, city),
+    type && eq(venues.type, type),
+    ...normalizeSearchText(search)
+      .split(' ')
+      .map(word => like(sql`' ' || ${venues.searchText}`, `% ${word}%`)),
+  );
+  const total = db.select({count: count()}).from(venues).where(condition).get();
+  return {
+    venues: db
+      .select(venueColumns)
+      .from(venues)
+      .where(condition)
+      .orderBy(venues.searchText, venues.id)
+      .limit(limit)
+      .offset(offset)
+      .all(),
+    totalCount: total?.count ?? 0,
+  };
+}
+
+export function getVenue(db: Db, venueId: string): Venue {
+  const venue = db
+    .select(venueColumns)
+    .from(venues)
+    .where(eq(venues.id, Number(venueId)))
+    .get();
+  return requireFound(venue, 'venueId', venueId);
+}
+
+/** `fields` is the output of `venueFieldsSchema`. The city follows the coordinates. */
+export function updateVenue(
+  {db, commitQueue}: VenueStore,
+  venueId: string,
+  fields: VenueFields,
+): Promise<Venue> {
+  return commitQueue.enqueueWrite(() => {
+    const city = findCityAt(fields);
+    if (city === undefined) {
+      throw new ApiError(
+        'invalid_request',
+        `lat, lng (${fields.lat}, ${fields.lng}) is outside every city`,
+        'lat',
+      );
+    }
+    updateVenueRow(db, Number(venueId), {...fields, city});
+    return getVenue(db, venueId);
+  });
+}
+
+/** Resolves with the deleted venue. */
+export function deleteVenue(
+  {db, commitQueue}: VenueStore,
+  venueId: string,
+): Promise<Venue> {
+  return commitQueue.enqueueWrite(() => {
+    const venue = getVenue(db, venueId);
+    db.delete(venues)
+      .where(eq(venues.id, Number(venueId)))
+      .run();
+    return venue;
+  });
 }

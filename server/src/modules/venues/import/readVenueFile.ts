@@ -1,0 +1,78 @@
+import {setImmediate} from 'node:timers/promises';
+import {
+  requireImportFileSize,
+  requireImportRecordCount,
+} from '../../../files/importFiles';
+import {decodeText} from '../../../files/text';
+import type {VenueRecord} from '../queries';
+import {splitIntoBatches} from './batches';
+import {parseCsvFile} from './csvFormat';
+import {RecordSet} from './duplicates';
+import {parseJsonFile} from './jsonFormats';
+import {readField, type SourceFile} from './sourceRecords';
+import {OSM_ATTRIBUTION, validateRecord, type SkipReason} from './validation';
+
+export interface VenueFile {
+  bytes: Buffer;
+  /** The file's name, stored with each venue. */
+  source: string;
+  /** The credit that the app shows. By default it is read from the file. */
+  attribution?: string;
+}
+
+export interface SkippedRecord {
+  /** Counts the file's features, elements or data rows from 1. */
+  recordNumber: number;
+  name: string;
+  reason: SkipReason;
+}
+
+export interface VenueFileContents {
+  accepted: VenueRecord[];
+  skipped: SkippedRecord[];
+}
+
+function parseSourceFile(text: string): SourceFile {
+  return /^\s*[{[]/.test(text) ? parseJsonFile(text) : parseCsvFile(text);
+}
+
+function formatAttribution(copyright: string): string {
+  return copyright
+    .split(';')
+    .map(notice => notice.replace('©', '').trim())
+    .filter(notice => notice !== '')
+    .map(notice =>
+      notice.includes('openstreetmap.org') ? OSM_ATTRIBUTION : `© ${notice}`,
+    )
+    .join('; ');
+}
+
+/** Throws an `ApiError` when the file is unreadable or past an import limit. */
+export async function readVenueFile(
+  file: VenueFile,
+): Promise<VenueFileContents> {
+  requireImportFileSize(file.bytes.length);
+  const {copyright = '', recordReaders} = parseSourceFile(
+    decodeText(file.bytes),
+  );
+  requireImportRecordCount(recordReaders.length);
+
+  const attribution = file.attribution || formatAttribution(copyright);
+  const accepted = new RecordSet();
+  const skipped: SkippedRecord[] = [];
+  for (const batch of splitIntoBatches([...recordReaders.entries()])) {
+    await setImmediate();
+    for (const [index, readRecord] of batch) {
+      const record = readRecord();
+      const result = validateRecord(record, file.source, attribution);
+      if (typeof result === 'string' || !accepted.addRecord(result)) {
+        skipped.push({
+          recordNumber: index + 1,
+          name: readField(record.properties, 'name'),
+          reason: typeof result === 'string' ? result : 'duplicate',
+        });
+      }
+    }
+  }
+  return {accepted: accepted.records, skipped};
+}
