@@ -1,66 +1,54 @@
-import {CURRENCY_EXPONENTS, LIMITS, type Currency} from '@nightjar/domain';
-import type {Receipt, ReceiptItem, ReceiptLine} from './types';
+import {computeItemisedTotal, type Currency} from '@nightjar/domain';
+import {classifyRows} from './classifyRows';
+import {listOrientations, type Fragment} from './fragments';
+import {selectReading, type Reading} from './readings';
+import {groupRows} from './rows';
+import {listDeskewedLayouts} from './skew';
+import type {Receipt, ReceiptLine} from './types';
 
-const IGNORED = /sub\s?total|cash|change|card|visa|incl|vat/i;
-const FIELDS = [
-  ['discount', /discount/i],
-  ['tip', /service|\btip\b|gratuity/i],
-  ['tax', /\btax\b/i],
-] as const;
+/** The score by which a geometrically less likely layout must lead. */
+const RECONCILED_MARGIN = 1;
+const UNRECONCILED_MARGIN = 3;
 
-function groupRows(lines: readonly ReceiptLine[]): string[] {
-  const rows: ReceiptLine[][] = [];
-  let rowLimit = -Infinity;
-  for (const line of [...lines].sort((a, b) => a.frame.top - b.frame.top)) {
-    if (line.frame.top > rowLimit) {
-      rows.push([]);
-      rowLimit = line.frame.top + line.frame.height / 2;
-    }
-    rows[rows.length - 1]?.push(line);
-  }
-  return rows.map(row =>
-    row
-      .sort((a, b) => a.frame.left - b.frame.left)
-      .map(line => line.text)
-      .join(' '),
-  );
+/** A wrong layout can reconcile by losing most of the items. */
+const MIN_RETAINED_ITEM_SHARE = 0.6;
+
+function isReconciled({receipt}: Reading): boolean {
+  return computeItemisedTotal(receipt) === receipt.total;
 }
 
-function buildItem(label: string, amount: number): ReceiptItem {
-  const [, count, name = label] = /^([1-9]\d?) ?x? (.+)/.exec(label) ?? [];
-  const qty = count && amount % Number(count) === 0 ? Number(count) : 1;
-  return {name: name.slice(0, LIMITS.titleLength), price: amount / qty, qty};
+function selectBetterReading(
+  preferred: Reading,
+  alternative: Reading,
+): Reading {
+  const margin = isReconciled(alternative)
+    ? RECONCILED_MARGIN
+    : UNRECONCILED_MARGIN;
+  const retainsItems =
+    alternative.receipt.items.length >=
+    MIN_RETAINED_ITEM_SHARE * preferred.receipt.items.length;
+  return retainsItems && alternative.score > preferred.score + margin
+    ? alternative
+    : preferred;
 }
 
+function readOrientation(
+  fragments: readonly Fragment[],
+  currency: Currency,
+): Reading {
+  return listDeskewedLayouts(fragments)
+    .map(groupRows)
+    .map(textRows => classifyRows(textRows, currency))
+    .map(rows => selectReading(rows, currency))
+    .reduce(selectBetterReading);
+}
+
+/** Reads recognised `lines`, in any order, into amounts in the minor unit of `currency`. See docs/receipts.md. */
 export function parseReceipt(
   lines: readonly ReceiptLine[],
   currency: Currency,
 ): Receipt {
-  const rowPattern =
-    CURRENCY_EXPONENTS[currency] === 0
-      ? /^(.+?) (\d{1,3}(?:[ .]?\d{3})?)(?: Ft)?$/
-      : /^(.+?) [£$€]?(\d{1,6}[.,]\d\d)$/;
-  const receipt: Receipt = {
-    items: [],
-    discount: 0,
-    tax: 0,
-    tip: 0,
-    total: null,
-  };
-  for (const row of groupRows(lines)) {
-    const [, label, digits] = rowPattern.exec(row.trim()) ?? [];
-    if (!label || !digits || IGNORED.test(label)) {
-      continue;
-    }
-    const amount = Number(digits.replace(/\D/g, ''));
-    const field = FIELDS.find(([, pattern]) => pattern.test(label))?.[0];
-    if (field) {
-      receipt[field] += amount;
-    } else if (/total|summe|összesen/i.test(label)) {
-      receipt.total = amount;
-    } else if (receipt.total === null) {
-      receipt.items.push(buildItem(label, amount));
-    }
-  }
-  return receipt;
+  return listOrientations(lines)
+    .map(fragments => readOrientation(fragments, currency))
+    .reduce(selectBetterReading).receipt;
 }

@@ -1,0 +1,38 @@
+import type {KeywordTable} from './types';
+
+export const ITALIAN_KEYWORDS: KeywordTable = {
+  total: ['totale', 'totale complessivo'],
+  due: ['da pagare', 'dovuto'],
+  subtotal: ['subtotale', 'totale parziale', 'imponibile'],
+  category: ['bevande', 'cucina', 'cantina', 'cibo'],
+  discount: ['sconto', 'sconti', 'abbuono', 'omaggio'],
+  void: ['storno', 'annullo', 'reso'],
+  tax: ['iva', 'imposta'],
+  tip: ['servizio', 'mancia', 'maggiorazione', 'arrotondamento'],
+  suggestion: ['suggerita', 'consigliata'],
+  included: ['di cui', 'incluso', 'inclusa', 'compreso', 'compresa'],
+  payment: [
+    'contante',
+    'contanti',
+    'pagamento',
+    'pagato',
+    'elettronico',
+    'carta',
+    'carta di credito',
+    'bancomat',
+    'non riscosso',
+    'buoni pasto',
+  ],
+  change: ['resto'],
+  unitPrice: ['cad', 'cadauno', 'prezzo'],
+  metadata: [
+    'tavolo',
+    'cassa',
+    'cameriere',
+    'operatore',
+    'documento',
+    'a persona',
+    'quota',
+  ],
+  filler: ['importo', 'conto'],
+};
