@@ -2,6 +2,7 @@ import cors from 'cors';
 import {createApp, type App} from '../src/app';
 import {readConfig} from '../src/config';
 import {createDependencies} from '../src/dependencies';
+import {loadBundledVenues} from '../src/modules/venues/import/bundledVenues';
 import {AdjustableClock} from './clock';
 import {createDevRouter} from './devRouter';
 import {createLoggingPushService} from './loggingPushService';
@@ -45,6 +46,7 @@ export async function startDevServer({
       createDevRouter(() => app.context, mailbox, clock),
     ],
   );
+  await loadBundledVenues(app.context);
   await seedDatabase(app.context);
   await app.listen();
   return {
