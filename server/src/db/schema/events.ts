@@ -37,6 +37,14 @@ export const events = sqliteTable(
       table.listedUntil,
       table.startsAt,
     ),
+    index('events_natural_key').on(
+      table.startsAt,
+      table.city,
+      table.searchText,
+    ),
+    index('events_photo_id')
+      .on(table.photoId)
+      .where(sql`photo_id is not null`),
   ],
 );
 
