@@ -7,10 +7,9 @@ import {createFileError} from './importFiles';
  */
 export function parseCsvRows(text: string): string[][] {
   const csv = text.replace(/\r+\n?/g, '\n');
-  const {delimiter} = Papa.parse(csv, {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-  }).meta;
+  // Only the header decides, since decimal commas would outweigh its semicolons.
+  const header = /^.*[,;\t|].*$/m.exec(csv)?.[0] ?? '';
+  const {delimiter} = Papa.parse(header).meta;
   const {data, errors} = Papa.parse<string[]>(csv, {
     delimiter,
     transform: cell => cell.trim(),

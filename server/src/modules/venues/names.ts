@@ -1,36 +1,32 @@
 import {normalizeSearchText} from '../../searchText';
 
-const STOP_WORD_PATTERN = /^(the|and|et|und)$/;
-const GENERIC_WORD_PATTERN =
-  /^(l[ae]s?|il|d[aeiu]|del|des|al|au|zu[mr]|bar|pub|club|caff?e|restaurant|brasserie|ristorante|trattoria|h?osteria|pizzeria|etterem|kavehaz|sorozo|vendeglo)$/;
+const STOP_WORDS = new Set(['the', 'and', 'et', 'und']);
+const ABBREVIATIONS = new Map([
+  ['company', 'co'],
+  ['saint', 'st'],
+  ['street', 'st'],
+]);
 
-function getNameWords(name: string): string[] {
-  return normalizeSearchText(name)
+/** The normalized words of `text`, without stop words unless it has no others. */
+export function getSearchWords(text: string): string[] {
+  const words = normalizeSearchText(text)
     .split(' ')
-    .filter(word => !STOP_WORD_PATTERN.test(word));
+    .filter(word => word !== '');
+  const contentWords = words.filter(word => !STOP_WORDS.has(word));
+  return contentWords.length > 0 ? contentWords : words;
+}
+
+/** Repeats each word that follows an apostrophe, so that "argent" finds "Tour d’Argent". */
+export function buildSearchText(name: string): string {
+  const elidedWords = name.match(/(?<=\p{L}['’])\p{L}{2,}/gu) ?? [];
+  return normalizeSearchText([name, ...elidedWords].join(' '));
+}
+
+export function getAbbreviatedWords(name: string): string[] {
+  return getSearchWords(name).map(word => ABBREVIATIONS.get(word) ?? word);
 }
 
 /** Equal for "The Dog & Duck" and "Dog and Duck". */
 export function getNameKey(name: string): string {
-  return getNameWords(name).join('') || name;
-}
-
-function containsDistinctiveWords(name: string, shortName: string): boolean {
-  const words = getNameWords(name);
-  const distinctiveWords = getNameWords(shortName).filter(
-    word => !GENERIC_WORD_PATTERN.test(word),
-  );
-  return (
-    distinctiveWords.length > 0 &&
-    distinctiveWords.every(word => words.includes(word))
-  );
-}
-
-/** True for "Ronnie Scott's" and "Ronnie Scott's Jazz Club". */
-export function areNamesSimilar(left: string, right: string): boolean {
-  return (
-    getNameKey(left) === getNameKey(right) ||
-    containsDistinctiveWords(left, right) ||
-    containsDistinctiveWords(right, left)
-  );
+  return getAbbreviatedWords(name).join('') || name;
 }

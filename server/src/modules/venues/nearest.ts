@@ -2,8 +2,8 @@ import {METRES_PER_DEGREE, VENUE_TYPES} from '@nightjar/domain';
 import {and, eq, lte, sql, type SQL} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../db/connection';
 import {venues} from '../../db/schema/venues';
-import {normalizeSearchText} from '../../searchText';
 import {getBoundingBox} from './grid';
+import {getSearchWords} from './names';
 import {venueColumns} from './queries';
 import type {Venue, VenueQuery} from './schemas';
 import {buildMatchExpression, SEARCH_RADII_METRES} from './searchTerms';
@@ -71,12 +71,12 @@ function findVenuesWithin(
   const {lat, lng, limit, type, search = ''} = query;
   const squaredRadius = (radiusMetres / METRES_PER_DEGREE) ** 2;
   const parameters = {lat, lng, limit, squaredRadius};
-  const searchText = normalizeSearchText(search);
-  if (searchText !== '') {
+  const words = getSearchWords(search);
+  if (words.length > 0) {
     return selectNearestByName(db).all({
       ...parameters,
       type: type ?? null,
-      match: buildMatchExpression(searchText, query, radiusMetres),
+      match: buildMatchExpression(words, query, radiusMetres),
     });
   }
   return selectNearestByLocation(db).all({

@@ -2,8 +2,7 @@ import {eq, sql} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../db/connection';
 import {createRowPlaceholders} from '../../db/placeholders';
 import {venues, type VenueRow} from '../../db/schema/venues';
-import {normalizeSearchText} from '../../searchText';
-import {getNameKey} from './names';
+import {buildSearchText, getNameKey} from './names';
 import type {VenueFields} from './schemas';
 import {buildSearchTerms} from './searchTerms';
 
@@ -26,8 +25,19 @@ const insertRow = prepareStatement(db =>
   db.insert(venues).values({...createRowPlaceholders(venues), id: undefined}),
 );
 
+const updateRow = prepareStatement(db => {
+  const {id, ...placeholders} = createRowPlaceholders(venues);
+  const assignments = Object.entries(placeholders).map(
+    ([name, placeholder]) => [name, sql`${placeholder}`] as const,
+  );
+  return db
+    .update(venues)
+    .set(Object.fromEntries(assignments))
+    .where(eq(venues.id, id));
+});
+
 function buildSearchColumns(venue: VenueFields): SearchColumns {
-  const searchText = normalizeSearchText(venue.name);
+  const searchText = buildSearchText(venue.name);
   return {
     searchText,
     searchTerms: buildSearchTerms(searchText, venue),
@@ -39,13 +49,7 @@ export function insertVenueRow(db: Db, record: VenueRecord): void {
   insertRow(db).run({...record, ...buildSearchColumns(record)});
 }
 
-export function updateVenueRow(
-  db: Db,
-  id: number,
-  values: VenueFields & Partial<VenueRecord>,
-): void {
-  db.update(venues)
-    .set({...values, ...buildSearchColumns(values)})
-    .where(eq(venues.id, id))
-    .run();
+/** Recomputes the search columns of `row`. */
+export function updateVenueRow(db: Db, row: VenueRow): void {
+  updateRow(db).run({...row, ...buildSearchColumns(row)});
 }

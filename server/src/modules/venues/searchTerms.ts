@@ -21,13 +21,12 @@ export function buildSearchTerms(
     .join(' ');
 }
 
-/** An FTS5 query for every word prefix of `searchText` in the cells that the circle touches. */
+/** An FTS5 query for all of `words` as prefixes, in the cells that the circle touches. */
 export function buildMatchExpression(
-  searchText: string,
+  words: string[],
   centre: Coordinates,
   radiusMetres: number,
 ): string {
-  const words = [...new Set(searchText.split(' '))];
   return getGridCellsAround(centre, radiusMetres)
     .map(cell => words.map(word => `"${cell}${word}"*`).join(' AND '))
     .join(' OR ');

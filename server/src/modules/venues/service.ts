@@ -1,10 +1,10 @@
 import {findCityAt, type CityId, type VenueType} from '@nightjar/domain';
-import {and, count, eq, like, sql} from 'drizzle-orm';
+import {and, count, eq, like, sql, type SQL} from 'drizzle-orm';
 import type {Dependencies} from '../../context';
 import type {Db} from '../../db/connection';
 import {venues} from '../../db/schema/venues';
 import {ApiError, requireFound} from '../../errors';
-import {normalizeSearchText} from '../../searchText';
+import {getSearchWords} from './names';
 import {findNearestVenues} from './nearest';
 import {updateVenueRow, venueColumns} from './queries';
 import type {Venue, VenueFields, VenueList, VenueQuery} from './schemas';
@@ -39,9 +39,9 @@ export function searchCityVenues(
   const condition = and(
     eq(venues.city, city),
     type && eq(venues.type, type),
-    ...normalizeSearchText(search)
-      .split(' ')
-      .map(word => like(sql`' ' || ${venues.searchText}`, `% ${word}%`)),
+    ...getSearchWords(search).map(word =>
+      like(sql`' ' || ${venues.searchText}`, `% ${word}%`),
+    ),
   );
   const total = db.select({count: count()}).from(venues).where(condition).get();
   return {
@@ -57,11 +57,15 @@ export function searchCityVenues(
   };
 }
 
+function hasVenueId(venueId: string): SQL {
+  return eq(venues.id, Number(venueId));
+}
+
 export function getVenue(db: Db, venueId: string): Venue {
   const venue = db
     .select(venueColumns)
     .from(venues)
-    .where(eq(venues.id, Number(venueId)))
+    .where(hasVenueId(venueId))
     .get();
   return requireFound(venue, 'venueId', venueId);
 }
@@ -81,7 +85,12 @@ export function updateVenue(
         'lat',
       );
     }
-    updateVenueRow(db, Number(venueId), {...fields, city});
+    const row = db.select().from(venues).where(hasVenueId(venueId)).get();
+    updateVenueRow(db, {
+      ...requireFound(row, 'venueId', venueId),
+      ...fields,
+      city,
+    });
     return getVenue(db, venueId);
   });
 }
@@ -93,9 +102,7 @@ export function deleteVenue(
 ): Promise<Venue> {
   return commitQueue.enqueueWrite(() => {
     const venue = getVenue(db, venueId);
-    db.delete(venues)
-      .where(eq(venues.id, Number(venueId)))
-      .run();
+    db.delete(venues).where(hasVenueId(venueId)).run();
     return venue;
   });
 }

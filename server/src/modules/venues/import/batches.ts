@@ -1,4 +1,4 @@
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 /** Each batch takes one event-loop turn, so that requests are served during an import. */
 export function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {

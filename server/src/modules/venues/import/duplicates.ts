@@ -3,8 +3,10 @@ import {and, between, eq, sql} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../../db/connection';
 import {venues, type VenueRow} from '../../../db/schema/venues';
 import {getBoundingBox, getGridCell, getGridCellsAround} from '../grid';
-import {areNamesSimilar, getNameKey} from '../names';
+import {getNameKey} from '../names';
 import type {VenueRecord} from '../queries';
+import type {VenueFields} from '../schemas';
+import {areVenuesSimilar} from './similarity';
 
 export const BUNDLED_SOURCE = 'bundled';
 
@@ -56,12 +58,12 @@ export function findExactMatches(db: Db, record: VenueRecord): VenueRow[] {
 }
 
 export function matchesBundledVenue(
-  venue: Coordinates & {name: string},
-  bundledVenue: VenueRecord,
+  venue: VenueFields,
+  bundledVenue: VenueFields,
 ): boolean {
   return (
     getDistanceMetres(venue, bundledVenue) <= BUNDLED_METRES &&
-    areNamesSimilar(venue.name, bundledVenue.name)
+    areVenuesSimilar(venue, bundledVenue)
   );
 }
 

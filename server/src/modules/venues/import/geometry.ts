@@ -1,8 +1,12 @@
 import type {Coordinates} from '@nightjar/domain';
 import {z} from 'zod';
 
+const degreesSchema = z
+  .number()
+  .or(z.string().regex(z.regexes.number).transform(Number));
+
 const positionSchema = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([degreesSchema, degreesSchema], z.unknown())
   .transform(([lng, lat]) => [{lat, lng}]);
 
 const nestedPositionsSchema: z.ZodType<Coordinates[]> = z.lazy(() =>
@@ -24,7 +28,7 @@ export const geometrySchema: z.ZodType<Coordinates[]> = z.lazy(() =>
 );
 
 const nodeSchema = z
-  .object({lat: z.number(), lon: z.number()})
+  .object({lat: degreesSchema, lon: degreesSchema})
   .transform(({lat, lon}) => [{lat, lng: lon}]);
 
 /** Parses an Overpass node, or a way or relation of `out center`, `out bb` or `out geom`, to its vertices. */
@@ -35,7 +39,7 @@ export const elementGeometrySchema = z.union([
     .object({
       bounds: z.record(
         z.enum(['minlat', 'minlon', 'maxlat', 'maxlon']),
-        z.number(),
+        degreesSchema,
       ),
     })
     .transform(({bounds}) => [

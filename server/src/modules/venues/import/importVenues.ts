@@ -22,14 +22,15 @@ export interface VenueImportReport extends VenueFileContents {
 }
 
 function mergeRecord(db: Db, row: VenueRow, record: VenueRecord): void {
-  const merged: VenueRecord = {
+  const merged: VenueRow = {
+    ...row,
     ...record,
     address: record.address || row.address,
     attribution: record.attribution || row.attribution,
     osmId: record.osmId ?? row.osmId,
   };
-  if (!isDeepStrictEqual({...row, ...merged}, row)) {
-    updateVenueRow(db, row.id, merged);
+  if (!isDeepStrictEqual(merged, row)) {
+    updateVenueRow(db, merged);
   }
 }
 

@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {
+  createFileError,
   requireImportFileSize,
   requireImportRecordCount,
 } from '../../../files/importFiles';
@@ -33,6 +34,9 @@ export interface VenueFileContents {
 }
 
 function parseSourceFile(text: string): SourceFile {
+  if (text.trim() === '') {
+    throw createFileError('The file is empty');
+  }
   return /^\s*[{[]/.test(text) ? parseJsonFile(text) : parseCsvFile(text);
 }
 
@@ -47,14 +51,11 @@ function formatAttribution(copyright: string): string {
     .join('; ');
 }
 
-/** Throws an `ApiError` when the file is unreadable or past an import limit. */
-export async function readVenueFile(
+async function parseVenues(
+  text: string,
   file: VenueFile,
 ): Promise<VenueFileContents> {
-  requireImportFileSize(file.bytes.length);
-  const {copyright = '', recordReaders} = parseSourceFile(
-    decodeText(file.bytes),
-  );
+  const {copyright = '', recordReaders} = parseSourceFile(text);
   requireImportRecordCount(recordReaders.length);
 
   const attribution = file.attribution || formatAttribution(copyright);
@@ -75,4 +76,16 @@ export async function readVenueFile(
     }
   }
   return {accepted: accepted.records, skipped};
+}
+
+/** Rejects with an `ApiError` when the file is unreadable or past an import limit. */
+export async function readVenueFile(
+  file: VenueFile,
+): Promise<VenueFileContents> {
+  requireImportFileSize(file.bytes.length);
+  const contents = await parseVenues(decodeText(file.bytes), file);
+  // The code page follows the city, which is known only after parsing.
+  return contents.accepted[0]?.city === 'budapest'
+    ? parseVenues(decodeText(file.bytes, 'windows-1250'), file)
+    : contents;
 }
