@@ -32,6 +32,7 @@ export async function startDevServer({
     MAIL_FROM: 'Nightjar <hello@nightjar.example>',
     DATA_DIRECTORY: 'var/dev',
     LOG_LEVEL: 'warn',
+    OPERATOR_EMAILS: 'operator@example.com',
     ...environment,
   });
   const clock = new AdjustableClock(environment.DEV_START_TIME);

@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {createAdminRouter} from './admin/router';
 import type {AppContext, Dependencies} from './context';
 import {ApiError} from './errors';
 import {createApiRouter} from './http/apiRouter';
@@ -10,6 +11,7 @@ import {createErrorHandler} from './http/errorHandler';
 import {createRateLimiters} from './http/rateLimits';
 import {startIntervalJob} from './intervalJob';
 import {routes} from './modules';
+import {getSite} from './pages/rendering';
 import {createPagesRouter} from './pages/router';
 import {clientEvents} from './realtime/clientEvents';
 import {acceptConnections} from './realtime/connections';
@@ -78,6 +80,8 @@ function createExpressApp(
     ...middleware,
   );
   app.use(createApiRouter(context, routes));
+  app.locals.site = getSite(context.config);
+  app.use('/admin', createAdminRouter(context));
   app.use(createPagesRouter(context));
   app.use(request => {
     throw new ApiError(

@@ -1,3 +1,4 @@
+import {tzOffset} from '@date-fns/tz';
 import {CITIES, DAY_MS} from '@nightjar/domain';
 import ical, {
   type DateWithTimeZone,
@@ -81,7 +82,10 @@ function readEvent(
   if (!(event.start instanceof Date) || !(event.end instanceof Date)) {
     return rejectEvent('DTSTART or DTEND is missing or malformed.');
   }
-  if (event.datetype !== 'date' && event.start.tz === undefined) {
+  if (
+    event.datetype !== 'date' &&
+    Number.isNaN(tzOffset(event.start.tz ?? '', event.start))
+  ) {
     return rejectEvent('The time zone (TZID) is unknown.');
   }
   if ('rdate' in event) {

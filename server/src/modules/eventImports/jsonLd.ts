@@ -31,12 +31,10 @@ export function readJsonLd(text: string): Source {
       .filter(isNode)
       .map(node => ({...definitions.get(node['@id']), ...node}));
   return {
-    records: nodes
-      .filter(isEventNode)
-      .map((node, index) => ({
-        label: `Event ${index + 1}`,
-        ...readEvent(node, resolveNodes),
-      })),
+    records: nodes.filter(isEventNode).map((node, index) => ({
+      label: `Event ${index + 1}`,
+      ...readEvent(node, resolveNodes),
+    })),
   };
 }
 

@@ -1,4 +1,6 @@
+import type {Currency} from '@nightjar/domain';
 import {createFileError} from '../../files/importFiles';
+import {findCurrencies} from '../events/parsePrice';
 import {guessColumnMapping} from './columns';
 import {unescapeFormula} from './csvExport';
 import {
@@ -42,11 +44,14 @@ export function readTable(
   }
 
   const mapping = {...guessColumnMapping(header.cells), ...columns};
+  const [headerCurrency] = findCurrencies(
+    header.cells[mapping.price ?? -1]?.match(/[([].*/)?.[0] ?? '',
+  );
   const records = header.rows.flatMap((cells, rowIndex) =>
     rowIndex > header.rowIndex && cells.some(Boolean)
       ? {
           label: `Row ${rowIndex + 1}`,
-          ...readRow(cells, mapping),
+          ...readRow(cells, mapping, headerCurrency),
           rejectionReason: cells.slice(header.cells.length).some(Boolean)
             ? 'The row has more cells than the header. Put quotes around a value that contains the separator.'
             : undefined,
@@ -59,11 +64,13 @@ export function readTable(
 function readRow(
   cells: string[],
   mapping: ColumnMapping,
+  headerCurrency?: Currency,
 ): Pick<SourceRecord, 'fields' | 'publisherId'> {
   const fields: Partial<Record<ColumnField, string>> = {};
   for (const field of COLUMN_FIELDS) {
     fields[field] = unescapeFormula(cells[mapping[field] ?? -1] ?? '');
   }
+  fields.currency ||= headerCurrency;
   if (fields.coordinates && !fields.lat && !fields.lng) {
     [fields.lat, fields.lng] = fields.coordinates.match(COORDINATE_PATTERN) ?? [
       fields.coordinates,

@@ -1,5 +1,5 @@
 import {DAY_MS} from '@nightjar/domain';
-import readExcelFile from 'read-excel-file/node';
+import readExcelFile, {type Row} from 'read-excel-file/node';
 import {createFileError} from '../../files/importFiles';
 
 /** Returns each sheet's cells as the text that a CSV file would hold. */
@@ -10,16 +10,22 @@ export async function readWorkbook(bytes: Buffer): Promise<string[][][]> {
     );
   });
   return sheets.map(({data: rows}) =>
-    rows.map(cells =>
-      cells.map(cell =>
-        cell instanceof Date ? formatDateCell(cell, cells) : String(cell ?? ''),
-      ),
-    ),
+    rows.map(cells => cells.map(cell => formatCell(cell, cells))),
+  );
+}
+
+function formatCell(cell: Row[number], rowCells: Row): string {
+  if (cell instanceof Date) {
+    return formatDateCell(cell, rowCells);
+  }
+  // A spreadsheet shows 15 digits, which hides the rounding error in a formula's result.
+  return String(
+    typeof cell === 'number' ? Number(cell.toPrecision(15)) : (cell ?? ''),
   );
 }
 
 /** A date cell holds its wall time as UTC. A cell with only a time has the spreadsheet's epoch as its date. */
-function formatDateCell(cell: Date, rowCells: unknown[]): string {
+function formatDateCell(cell: Date, rowCells: Row): string {
   const time = Math.round(cell.getTime() / 1000) * 1000;
   if (Number.isNaN(time)) {
     return String(cell);

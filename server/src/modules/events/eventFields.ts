@@ -1,4 +1,4 @@
-import {CITIES, EVENT_CATEGORIES, LIMITS} from '@nightjar/domain';
+import {CITIES, EVENT_CATEGORIES, HOUR_MS, LIMITS} from '@nightjar/domain';
 import type {EventRow} from '../../db/schema/events';
 import {FieldError} from './fieldError';
 import type {DateOrder} from './parseDates';
@@ -41,6 +41,7 @@ export type EventValues = Omit<
   'id' | 'photoId' | 'listedUntil' | 'searchText'
 >;
 
+const SHORTEST_DAY_MS = 23 * HOUR_MS;
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
 /** `values` is undefined when `errors` has an entry. */
@@ -114,6 +115,7 @@ export function parseEventFields(
     : {values: values as EventValues, errors};
 }
 
+/** Omits an end date that the end time implies, so that changing the start date moves the whole event. */
 export function formatEventFields(event: EventValues): Required<EventFields> {
   const {city, startsAt, endsAt, priceFrom, currency} = event;
   return {
@@ -122,7 +124,10 @@ export function formatEventFields(event: EventValues): Required<EventFields> {
     city,
     startDate: formatLocalDate(startsAt, city),
     startTime: formatLocalTime(startsAt, city),
-    endDate: endsAt === null ? '' : formatLocalDate(endsAt, city),
+    endDate:
+      endsAt === null || endsAt - startsAt < SHORTEST_DAY_MS
+        ? ''
+        : formatLocalDate(endsAt, city),
     endTime: endsAt === null ? '' : formatLocalTime(endsAt, city),
     venueName: event.venueName,
     address: event.address,

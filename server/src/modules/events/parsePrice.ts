@@ -23,7 +23,7 @@ export interface Price {
   currency: Currency;
 }
 
-function findCurrencies(text: string): Currency[] {
+export function findCurrencies(text: string): Currency[] {
   return CURRENCIES.filter(
     currency => text.search(CURRENCY_PATTERNS[currency]) >= 0,
   );

@@ -16,7 +16,7 @@ export function normalizeParagraphs(text: string): string {
 }
 
 export function normalizeLine(text: string): string {
-  return normalizeParagraphs(text).replace(/\s+/g, ' ');
+  return text && normalizeParagraphs(text).replace(/\s+/g, ' ');
 }
 
 export function requireMaxLength(

@@ -1,11 +1,27 @@
 import {tzOffset} from '@date-fns/tz';
-import {CITIES, DAY_MS, MINUTE_MS, type CityId} from '@nightjar/domain';
+import {
+  CITIES,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type CityId,
+} from '@nightjar/domain';
+import {LRUCache} from 'lru-cache';
 
 // A wall time is a city's clock reading encoded as UTC milliseconds, so each of its days has 24 hours.
 // dayjs's timezone plugin is too slow for the conversions of a large import.
 
+const offsetCache = new LRUCache<string, number>({max: 50_000});
+
+/** Cached per hour, since every city changes its clocks on the hour. */
 function getOffsetMs(time: number, city: CityId): number {
-  return tzOffset(CITIES[city].timeZone, new Date(time)) * MINUTE_MS;
+  const key = `${city} ${Math.floor(time / HOUR_MS)}`;
+  let offsetMs = offsetCache.get(key);
+  if (offsetMs === undefined) {
+    offsetMs = tzOffset(CITIES[city].timeZone, new Date(time)) * MINUTE_MS;
+    offsetCache.set(key, offsetMs);
+  }
+  return offsetMs;
 }
 
 export function convertToWallTime(time: number, city: CityId): number {
