@@ -55,8 +55,9 @@ export function MapView({
         onRegionChangeComplete={region =>
           onRegionChange?.(convertFromNativeRegion(region))
         }>
-        {isReady &&
-          markers.map(marker => <ContentMarker key={marker.id} {...marker} />)}
+        {markers.map(marker => (
+          <ContentMarker key={marker.id} {...marker} />
+        ))}
       </NativeMapView>
     </View>
   );
