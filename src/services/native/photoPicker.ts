@@ -34,8 +34,8 @@ export const photoPicker: PhotoPicker = {
         `the ${source} picker failed with ${errorCode}: ${errorMessage ?? 'no message'}`,
       );
     }
-    const {uri, width, height} = assets?.[0] ?? {};
-    if (!uri || !width || !height) {
+    const {uri, width = 0, height = 0} = assets?.[0] ?? {};
+    if (!uri || width <= 0 || height <= 0) {
       throw new Error(`the ${source} picker returned no decodable image`);
     }
     return {uri, aspectRatio: width / height};
