@@ -53,7 +53,14 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['server/', 'build/', 'src/services/api/generated.ts'],
+  ignorePatterns: [
+    '!.ci',
+    'ios/',
+    'vendor/',
+    'server/',
+    'build/',
+    'src/services/api/generated.ts',
+  ],
   settings: {'import/ignore': ['node_modules']},
   overrides: [
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},
@@ -79,15 +86,21 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
+          ...['toSorted', 'groupBy', 'formatToParts', 'tz'].map(property => ({
+            property,
+            message: MISSING_IN_HERMES,
+          })),
           ...[
-            'toSorted',
-            'groupBy',
-            'formatToParts',
-            'RelativeTimeFormat',
+            'DisplayNames',
             'ListFormat',
+            'Locale',
+            'RelativeTimeFormat',
             'Segmenter',
-            'tz',
-          ].map(property => ({property, message: MISSING_IN_HERMES})),
+          ].map(property => ({
+            object: 'Intl',
+            property,
+            message: MISSING_IN_HERMES,
+          })),
         ],
       },
     },

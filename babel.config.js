@@ -1,3 +1,11 @@
+const {version: babelRuntimeVersion} = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, Babel copies its newer helpers into every module.
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {enableBabelRuntime: babelRuntimeVersion},
+    ],
+  ],
 };
