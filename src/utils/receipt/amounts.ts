@@ -15,7 +15,7 @@ const NOT_A_MEASURE = '(?![.,/-]?\\d|: ?\\d| ?%| ?(?:[cdm]?l|ltr|kg|lb|oz)\\b)';
 const SUFFIX = `${NOT_A_MEASURE}(-(?!-))?(?:\\s?${CURRENCY_MARKER})?`;
 
 const DECIMAL_NUMBER =
-  '(?<!\\d[.,]?)((?:[1-9]\\d{0,2}(?:[.,]\\d{3})+|\\d{1,7}) ?[.,] ?\\d\\d|(?<=[\\s£$€-])\\.\\d\\d)';
+  '(?<!\\d[.,]?)((?:[1-9]\\d{0,2}(?:[.,]\\d{3})+|\\d{1,7}) ?[.,]\\s?\\d\\d|(?<=[\\s£$€-])\\.\\d\\d)';
 const WHOLE_NUMBER =
   '(?<![a-z\\d/#]|\\d[.,:-])([1-9]\\d{0,2}(?:(?: ?[.,] ?| )\\d{3})+|[1-9]\\d{1,6}|0)(?:[.,](?:00|-))?(?!g)';
 
@@ -25,8 +25,9 @@ const DECIMAL_AMOUNT_PATTERN = new RegExp(
 );
 const WHOLE_AMOUNT_PATTERN = new RegExp(PREFIX + WHOLE_NUMBER + SUFFIX, 'gi');
 
+/** Excludes litres, as in `0,5l`. */
 const DECIMAL_LOOKALIKE_PATTERN =
-  /(?<![A-Za-zÀ-ž\d])[\dOoIlSBZ]{1,4}[.,][\dOoDIlSBZ][\dOoDISBZ](?![A-Za-z\d])/g;
+  /(?<![A-Za-zÀ-ž\d])[\dOoIlSBZ]{1,4}[.,][\dOoDIlSBZ]{2}(?<!(?:^| )[01O][.,].l)(?![A-Za-z\d])/g;
 const WHOLE_LOOKALIKE_PATTERN =
   /(?<=\s)(?:[\dIl] )?[\dOIlS][\dOoIlSB]{2,}(?=\s?Ft|$)/g;
 const DIGIT_BY_LOOKALIKE: Record<string, string> = {
@@ -50,6 +51,22 @@ function restoreDigits(token: string): string {
     : token;
 }
 
+/** In `2 Fröccs 450 900`, the quantity shows that the space is no group separator. */
+function separateUnitPrice(text: string): string {
+  const match = /^(.*\s)(\d{3}) (\d{3}(?: ?Ft)?)$/.exec(text);
+  if (!match) {
+    return text;
+  }
+  const [, label = '', unitPrice = '', rowTotal = ''] = match;
+  const counts = [
+    1,
+    ...(label.match(/\d+/g) ?? []).map(Number).filter(Boolean),
+  ];
+  return counts.includes(parseInt(rowTotal, 10) / Number(unitPrice))
+    ? `${label}${unitPrice}\t${rowTotal}`
+    : text;
+}
+
 /** Unifies symbols, restores digits that were read as letters, and completes `14,-` and `£14`. */
 export function normalizeNumbers(text: string, currency: Currency): string {
   const unified = text
@@ -61,11 +78,13 @@ export function normalizeNumbers(text: string, currency: Currency): string {
     .replace(/[〕）]/g, ')')
     .replace(/^[Il|](?= ?[xX]\s)/, '1');
   if (!hasDecimals(currency)) {
-    return unified.replace(WHOLE_LOOKALIKE_PATTERN, restoreDigits);
+    return separateUnitPrice(
+      unified.replace(WHOLE_LOOKALIKE_PATTERN, restoreDigits),
+    );
   }
   return unified
     .replace(DECIMAL_LOOKALIKE_PATTERN, restoreDigits)
-    .replace(/(\d)(?: ?; ?|[.,]{2}|['·])(?=\d\d(?!\d))/g, '$1.')
+    .replace(/(\d)(?: ?; ?|[.,]{2}|·)(?=\d\d(?!\d))/g, '$1.')
     .replace(/(\d)[.,]-{1,2}(?=\s|$)/g, '$1.00')
     .replace(/([\t£$€:] ?\d{1,2}) (?=\d{3}[.,]\d\d)/g, '$1')
     .replace(/[£$€] ?\d{1,2}$|(?<![\d.,])\s\d{1,2}(?= ?€$)/, '$&.00');
@@ -96,7 +115,9 @@ export function findDamagedAmount(
     /(?:^|\s)[£$€]? ?([1-9]\d{0,2})(?:[.,](\d{1,3})|[ :-]?(\d\d))(?: ?[A-E€])?$|[£$€] ?(\d{1,3})[.,](\d)\S?$/.exec(
       text,
     );
-  if (!match) {
+  const hasSeparator = /[.,]/.test(match?.[0] ?? '');
+  // Without a separator, only a column or a currency symbol distinguishes a price from a house number.
+  if (!match || (!hasSeparator && /^ [^£$€]*$/.test(match[0]))) {
     return null;
   }
   const [units, fraction = ''] = match.slice(1).filter(Boolean);
@@ -104,6 +125,6 @@ export function findDamagedAmount(
     value: Number(units + fraction.padEnd(2, '0').slice(0, 2)),
     textBefore: text.slice(0, match.index),
     textAfter: '',
-    hasSeparator: /[.,]/.test(match[0]),
+    hasSeparator,
   };
 }

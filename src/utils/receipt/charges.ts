@@ -1,23 +1,23 @@
 import type {Currency} from '@nightjar/domain';
+import type {AmountChoice} from './combinations';
+import {findPrintedCounts} from './quantities';
 import {
   findLargestAmount,
   isPriced,
+  resemblesItem,
   type PricedRow,
   type Row,
-} from './classifyRows';
-import type {AmountChoice} from './combinations';
-import {resemblesItem} from './entries';
-import {findPrintedCounts} from './quantities';
+} from './rowKinds';
 
 export interface Charge extends AmountChoice {
   field: 'discount' | 'tax' | 'tip';
 }
 
-/** A row without a keyword can be a charge up to this share of the subtotal. */
-const MAX_UNLABELLED_SHARE = 0.3;
+/** A tax, or a charge without a keyword, is at most this share of the bill. */
+const MAX_CHARGE_SHARE = 0.3;
 
 /** US prices exclude sales tax; European prices include VAT. */
-function isTaxAdded(currency: Currency): boolean {
+export function isTaxAdded(currency: Currency): boolean {
   return currency === 'USD';
 }
 
@@ -81,6 +81,14 @@ export function listCharges(
 
   return pricedRows.flatMap((row, index) => {
     const isAboveTotal = totalIndex < 0 || index < totalIndex;
+    const canBeAddedTax =
+      !row.tags.has('included') &&
+      (isAboveTotal || isTaxAdded(currency)) &&
+      (largestTotal === 0 ||
+        row.amount <= MAX_CHARGE_SHARE * Math.max(largestTotal, subtotal));
+    if (row.kind === 'tax' && !canBeAddedTax) {
+      return [];
+    }
     if (row.kind === 'discount' || row.kind === 'tax' || row.kind === 'tip') {
       return createCharge(
         row.kind,
@@ -94,7 +102,7 @@ export function listCharges(
       (row.kind === 'item' || resemblesItem(row)) &&
       findPrintedCounts(row).length === 0 &&
       row.amount > 0 &&
-      row.amount <= MAX_UNLABELLED_SHARE * subtotal;
+      row.amount <= MAX_CHARGE_SHARE * subtotal;
     return isUnlabelledCharge
       ? [
           createCharge(isTaxAdded(currency) ? 'tax' : 'tip', row.amount, false),

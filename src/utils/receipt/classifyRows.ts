@@ -1,50 +1,21 @@
 import {CURRENCIES, type Currency} from '@nightjar/domain';
 import {hasDecimals} from './amounts';
 import {matchKeywords, type KeywordMatch} from './keywords/matchKeywords';
-import {parseRowFields, type RowFields} from './rowFields';
+import {hasName, parseRowFields, type RowFields} from './rowFields';
+import {
+  isCertainItem,
+  isPriced,
+  SUMMARY_KINDS,
+  type Row,
+  type RowKind,
+} from './rowKinds';
 import type {TextRow} from './rows';
-
-/** In order of precedence: "Total tax" is a tax and "Change due" is change. */
-const SUMMARY_KINDS = [
-  'change',
-  'discount',
-  'tip',
-  'tax',
-  'subtotal',
-  'payment',
-  'total',
-] as const;
-
-export type RowKind = (typeof SUMMARY_KINDS)[number] | 'item' | 'ignored';
-
-export interface Row extends RowFields, KeywordMatch {
-  kind: RowKind;
-}
-
-export interface PricedRow extends Row {
-  amount: number;
-}
 
 const DATE_PATTERN = /\b\d{1,4}([./-])\d{1,2}\1\d{2,4}\b/;
 const CURRENCY_CODE_PATTERN = new RegExp(
   `\\b(?:${CURRENCIES.join('|')}|CHF)(?=O?\\b)`,
   'i',
 );
-
-export function isPriced(row: Row): row is PricedRow {
-  return row.amount !== null && row.amount !== 0;
-}
-
-export function isSummary(row: Row): boolean {
-  return row.kind !== 'item' && row.kind !== 'ignored';
-}
-
-/** Returns 0 if no row of `kind` has a legible amount. */
-export function findLargestAmount(rows: readonly Row[], kind: RowKind): number {
-  return rows
-    .filter(row => row.kind === kind && row.confidence !== 'unlikely')
-    .reduce((largest, {amount}) => Math.max(largest, amount ?? 0), 0);
-}
 
 function findSummaryKind({tags, quality}: KeywordMatch): RowKind | undefined {
   const isTotal = tags.has('total') || tags.has('due');
@@ -72,6 +43,24 @@ function isMetadata(
   );
 }
 
+function isVatTableRow({label, amount, unitPrice}: RowFields): boolean {
+  return (
+    !hasName(label) &&
+    /\d[.,]\d\d\b/.test(label) &&
+    (amount ?? 0) % (unitPrice ?? 1) !== 0
+  );
+}
+
+/** "3 Tx Margarita" is not a tax. Tills also print a count before totals, service charges and discounts. */
+function isCountedDish(row: RowFields & KeywordMatch, kind: RowKind): boolean {
+  return (
+    (kind === 'tax' || kind === 'payment' || kind === 'change') &&
+    row.quality === 'partial' &&
+    !row.label.includes('%') &&
+    (row.quantity !== null || /^[1-9]\d?\s/.test(row.label))
+  );
+}
+
 function determineKind(
   row: RowFields & KeywordMatch,
   currency: Currency,
@@ -82,12 +71,15 @@ function determineKind(
     return currencyCode === currency ? (summaryKind ?? 'payment') : 'ignored';
   }
   const isSettlement =
-    (summaryKind === 'payment' || summaryKind === 'change') &&
-    row.quality !== 'partial';
+    summaryKind === 'change' ||
+    (summaryKind === 'payment' && row.quality !== 'partial');
   if ((row.amount ?? 0) < 0 && !isSettlement) {
     return 'discount';
   }
-  return summaryKind ?? (isMetadata(row, currency) ? 'ignored' : 'item');
+  if (summaryKind) {
+    return isCountedDish(row, summaryKind) ? 'item' : summaryKind;
+  }
+  return isMetadata(row, currency) || isVatTableRow(row) ? 'ignored' : 'item';
 }
 
 function classifyRow(textRow: TextRow, currency: Currency): Row {
@@ -155,11 +147,28 @@ function ignoreSuggestedTips(rows: readonly Row[]): Row[] {
   });
 }
 
+/** Above the first sum, a keyword inside a longer name that an item follows is a dish: "Rib tips". */
+function restoreDishes(rows: readonly Row[]): Row[] {
+  const sumIndex = rows.findIndex(
+    row => (row.kind === 'subtotal' || row.kind === 'total') && isPriced(row),
+  );
+  return rows.map((row, index) => {
+    const next = rows[index + 1];
+    const isDish =
+      index < sumIndex &&
+      (row.kind === 'tip' || row.kind === 'payment') &&
+      row.quality === 'partial' &&
+      !row.label.includes('%') &&
+      next !== undefined &&
+      isCertainItem(next);
+    return isDish ? {...row, kind: 'item'} : row;
+  });
+}
+
 export function classifyRows(
   textRows: readonly TextRow[],
   currency: Currency,
 ): Row[] {
-  return ignoreSuggestedTips(
-    joinSplitSummaries(textRows.map(textRow => classifyRow(textRow, currency))),
-  );
+  const rows = textRows.map(textRow => classifyRow(textRow, currency));
+  return ignoreSuggestedTips(restoreDishes(joinSplitSummaries(rows)));
 }

@@ -1,8 +1,19 @@
 import {removeDuplicates} from '../collections';
-import {isPriced, isSummary, type PricedRow, type Row} from './classifyRows';
 import type {AmountChoice} from './combinations';
+import {
+  computeProduct,
+  listAmounts,
+  listMultiplicationAmounts,
+} from './entryAmounts';
 import {findPrintedCounts} from './quantities';
 import {hasName} from './rowFields';
+import {
+  isCertainItem,
+  isNameRow,
+  isPriced,
+  type PricedRow,
+  type Row,
+} from './rowKinds';
 
 /** An item or a discount, assembled from one or more rows. */
 export interface Entry extends AmountChoice {
@@ -15,108 +26,37 @@ export interface Entry extends AmountChoice {
 /** A void cancels one of this many preceding entries. */
 const VOID_SEARCH_LENGTH = 20;
 
-/** True for rows such as "Chocolate bar" and "2 Steak tips", whose keyword is probably part of a name. */
-export function resemblesItem(row: Row): boolean {
-  if (row.quality === 'partial') {
-    return (
-      row.kind === 'payment' ||
-      row.kind === 'change' ||
-      findPrintedCounts(row).length > 0
-    );
-  }
-  return row.quality === 'fuzzy'
-    ? row.kind === 'payment' || row.kind === 'change' || row.kind === 'total'
-    : row.tags.size === 1 && row.tags.has('category');
-}
-
-function listAmounts(row: PricedRow): Entry['amounts'] | null {
-  const {amount, confidence, kind, quality} = row;
-  if (kind === 'discount') {
-    return amount < 0 ? [amount, 0] : [-amount, 0, amount];
-  }
-  if (kind === 'ignored') {
-    return quality !== 'exact' && confidence === 'certain' ? [0, amount] : null;
-  }
-  if (confidence === 'unlikely') {
-    return isSummary(row) ? null : [0, amount];
-  }
-  if (isSummary(row) && !resemblesItem(row)) {
-    return quality === 'exact' && kind !== 'payment' ? null : [0, amount];
-  }
-  return confidence === 'certain' && kind === 'item' ? [amount] : [amount, 0];
-}
-
-function isNameRow(row: Row | undefined): row is Row {
-  return (
-    row !== undefined &&
-    (row.kind === 'item' || row.quality === 'partial') &&
-    row.confidence === 'unlikely' &&
-    hasName(row.label)
-  );
-}
-
 /** True for `2 x 6.50` alone on a row. */
 function isQuantityRow(row: Row): boolean {
   return row.quantity !== null && row.amount === null && !hasName(row.label);
 }
 
-function computeProduct({quantity, unitPrice}: Row): number {
-  return (quantity ?? 0) * (unitPrice ?? 0);
-}
-
-/** Takes the name from the row above when the row at `rowIndex` has none. */
-function createEntry(
+/** Completes the name from the row above if `row` has none or continues a wrapped one. */
+function describeRow(
   rows: readonly Row[],
   row: Row,
   rowIndex: number,
-  amounts: Entry['amounts'],
-): Entry {
+): Pick<Entry, 'label' | 'quantity' | 'unitPrice'> {
   const previous = rows[rowIndex - 1];
-  const above =
-    previous &&
-    previous.amount === null &&
-    (isQuantityRow(previous) || previous.kind === 'ignored')
-      ? rows[rowIndex - 2]
-      : previous;
-  const nameRow = !hasName(row.label) && isNameRow(above) ? above : row;
-  return {
-    rowIndex,
-    label: nameRow.label,
-    quantity: row.quantity ?? nameRow.quantity,
-    unitPrice: row.unitPrice ?? nameRow.unitPrice,
-    amounts,
+  const isDetailAbove =
+    previous?.amount === null &&
+    (isQuantityRow(previous) || previous.kind === 'ignored');
+  const above = isDetailAbove ? rows[rowIndex - 2] : previous;
+  if (!isNameRow(above)) {
+    return row;
+  }
+  const counts = {
+    quantity: row.quantity ?? above.quantity,
+    unitPrice: row.unitPrice ?? above.unitPrice,
   };
-}
-
-/** Reads `Lager 2 x 6.50`, where no adjacent row holds the row total. */
-function listMultiplicationAmounts(
-  rows: readonly Row[],
-  row: Row,
-  rowIndex: number,
-): Entry['amounts'] | null {
-  const product = computeProduct(row);
-  const previous = rows[rowIndex - 1];
-  const next = rows[rowIndex + 1];
-  if (
-    !row.unitPrice ||
-    product === 0 ||
-    (next && isPriced(next) && !hasName(next.label))
-  ) {
-    return null;
+  if (!hasName(row.label)) {
+    return {...counts, label: above.label};
   }
-  if (hasName(row.label)) {
-    return [row.unitPrice, product];
-  }
-  if (
-    [previous, next].some(
-      other => other?.amount === product && other.kind === 'item',
-    )
-  ) {
-    return null;
-  }
-  return isNameRow(previous) && !(next?.kind === 'item' && isPriced(next))
-    ? [product, row.unitPrice, 0]
-    : [0, row.unitPrice, product];
+  const isWrapped =
+    /^[a-zà-ÿ]/.test(row.label) &&
+    row.quantity === null &&
+    (above.quantity !== null || /^[1-9]\s/.test(above.label));
+  return isWrapped ? {...counts, label: `${above.label} ${row.label}`} : row;
 }
 
 /** Merges a nameless amount into `entry` if one of the two is the unit price of the other. */
@@ -148,6 +88,7 @@ function findVoidedEntry(
 }
 
 function collectEntries(rows: readonly Row[]): Entry[] {
+  const firstItemIndex = rows.findIndex(isCertainItem);
   const entries: Entry[] = [];
   rows.forEach((row, rowIndex) => {
     const last = entries[entries.length - 1];
@@ -159,14 +100,15 @@ function collectEntries(rows: readonly Row[]): Entry[] {
       isContinuation && isPriced(row) && mergeContinuation(last, row.amount);
     const voided = isPriced(row) && findVoidedEntry(entries, row);
     const amounts = isPriced(row)
-      ? listAmounts(row)
+      ? listAmounts(row, firstItemIndex >= 0 && rowIndex > firstItemIndex)
       : listMultiplicationAmounts(rows, row, rowIndex);
     if (merged) {
       entries[entries.length - 1] = merged;
     } else if (voided) {
       entries.splice(entries.lastIndexOf(voided), 1);
     } else if (amounts) {
-      entries.push(createEntry(rows, row, rowIndex, amounts));
+      const {label, quantity, unitPrice} = describeRow(rows, row, rowIndex);
+      entries.push({rowIndex, label, quantity, unitPrice, amounts});
     }
   });
   return entries;
@@ -177,26 +119,37 @@ function attachQuantityRows(
   entries: readonly Entry[],
   rows: readonly Row[],
 ): Entry[] {
-  const findQuantityRow = (
-    entry: Entry,
-    rowOffset: number,
-  ): Row | undefined => {
-    const row = rows[entry.rowIndex + rowOffset];
-    return row && isQuantityRow(row) ? row : undefined;
-  };
+  const entryByRowIndex = new Map(
+    entries.map(entry => [entry.rowIndex, entry]),
+  );
+  const quantityRows = [...rows.entries()].filter(
+    ([index, row]) =>
+      isQuantityRow(row) &&
+      row.unitPrice !== 0 &&
+      !entryByRowIndex.get(index)?.amounts[0],
+  );
+  const matchesAt = (index: number, row: Row): boolean =>
+    entryByRowIndex.get(index)?.amounts[0] === computeProduct(row);
   const countMatches = (rowOffset: number): number =>
-    entries.filter(entry => {
-      const row = findQuantityRow(entry, rowOffset);
-      return row && computeProduct(row) === entry.amounts[0];
-    }).length;
+    quantityRows.filter(([index, row]) => matchesAt(index + rowOffset, row))
+      .length;
 
-  const offset = countMatches(1) > countMatches(-1) ? 1 : -1;
-  return entries.map(entry => {
-    const row = findQuantityRow(entry, offset);
-    return row && entry.quantity === null
-      ? {...entry, quantity: row.quantity, unitPrice: row.unitPrice}
-      : entry;
-  });
+  const offset = countMatches(-1) > countMatches(1) ? -1 : 1;
+  for (const [index, row] of quantityRows) {
+    const isException =
+      matchesAt(index - offset, row) && !matchesAt(index + offset, row);
+    const entry = entryByRowIndex.get(
+      isException ? index - offset : index + offset,
+    );
+    if (entry?.quantity === null) {
+      entryByRowIndex.set(entry.rowIndex, {
+        ...entry,
+        quantity: row.quantity,
+        unitPrice: row.unitPrice,
+      });
+    }
+  }
+  return [...entryByRowIndex.values()];
 }
 
 /** Quantity times unit price is a second printed source for a row total. */

@@ -1,3 +1,4 @@
+import {computeMedian} from './arrays';
 import type {ReceiptLine} from './types';
 
 /** A recognised line, positioned by its centre. */
@@ -9,20 +10,14 @@ export interface Fragment {
   height: number;
 }
 
+export interface Orientation {
+  /** Sorted by `y`. */
+  fragments: Fragment[];
+  isRotated: boolean;
+}
+
 /** Text of at least this length is wider than tall when it is upright. */
 const MIN_WIDE_TEXT_LENGTH = 4;
-
-export function computeMedian(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
-}
-
-export function sliceAround<Value>(
-  values: readonly Value[],
-  index: number,
-  radius: number,
-): Value[] {
-  return values.slice(Math.max(0, index - radius), index + radius + 1);
-}
 
 function createFragment({text, frame}: ReceiptLine): Fragment {
   return {
@@ -45,8 +40,8 @@ function isSideways(fragments: readonly Fragment[]): boolean {
   return computeMedian(aspectRatios) > 1;
 }
 
-/** Returns the two orientations with horizontal text, each sorted by `y`. Frames do not show which one is upright. */
-export function listOrientations(lines: readonly ReceiptLine[]): Fragment[][] {
+/** Returns the two orientations with horizontal text. Frames do not show which one is upright. */
+export function listOrientations(lines: readonly ReceiptLine[]): Orientation[] {
   const fragments = lines
     .map(createFragment)
     .filter(({text, x, y}) => text !== '' && Number.isFinite(x + y));
@@ -54,9 +49,10 @@ export function listOrientations(lines: readonly ReceiptLine[]): Fragment[][] {
     ? fragments.map(rotateQuarterTurn)
     : fragments;
   const inverted = horizontal.map(rotateQuarterTurn).map(rotateQuarterTurn);
-  return [horizontal, inverted].map(oriented =>
-    oriented.sort((a, b) => a.y - b.y),
-  );
+  return [horizontal, inverted].map(oriented => ({
+    fragments: oriented.sort((a, b) => a.y - b.y),
+    isRotated: oriented !== fragments,
+  }));
 }
 
 /** Uses the narrower half of `fragments`, because skew inflates the height of wide frames. */

@@ -11,10 +11,13 @@ const NAME_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\s+/g, ' '],
   // Article numbers: "#801 Cola", "044 Naan", "37.Beef", "4001234 Pils".
   [/^ ?(?:#\d+ |0\d+ |\d{5,} |\d{1,3}\. ?(?=[a-z]{2}))/i, ''],
-  // VAT rates: "Pizza 10%", "Pizza (10,00%)".
-  [/ \(?\d{1,2}(?:[.,]00?)? ?%\)? ?$/, ''],
+  // VAT rates and codes: "Pizza 10%", "Pizza (10,00%)", "Pizza VI*".
+  [/ \(?\d{1,2}(?:[.,]00?)? ?%\)? ?$| VI $/, ''],
+  // A misread l: "Bow]".
+  [/^([^[]*[a-z])\]/, '$1l'],
   // Litres with a misread unit: "0,51", "0,5]".
   [/\b(0[.,](?:25|33|75|[1-7])) ?[1I\]](?= |\.?$)/g, '$1l'],
+  // Punctuation at either end.
   [/^[\s!#%&)+,./:;<=>?@\\\]^_~•-]+|[\s#$&(+,/:;<=>@[\\^_~£€-]+$/g, ''],
 ];
 

@@ -1,9 +1,8 @@
 import {computeItemisedTotal, type Currency} from '@nightjar/domain';
 import {classifyRows} from './classifyRows';
-import {listOrientations, type Fragment} from './fragments';
+import {listUprightLayouts} from './layouts';
 import {selectReading, type Reading} from './readings';
 import {groupRows} from './rows';
-import {listDeskewedLayouts} from './skew';
 import type {Receipt, ReceiptLine} from './types';
 
 /** The score by which a geometrically less likely layout must lead. */
@@ -32,23 +31,14 @@ function selectBetterReading(
     : preferred;
 }
 
-function readOrientation(
-  fragments: readonly Fragment[],
-  currency: Currency,
-): Reading {
-  return listDeskewedLayouts(fragments)
-    .map(groupRows)
-    .map(textRows => classifyRows(textRows, currency))
-    .map(rows => selectReading(rows, currency))
-    .reduce(selectBetterReading);
-}
-
 /** Reads recognised `lines`, in any order, into amounts in the minor unit of `currency`. See docs/receipts.md. */
 export function parseReceipt(
   lines: readonly ReceiptLine[],
   currency: Currency,
 ): Receipt {
-  return listOrientations(lines)
-    .map(fragments => readOrientation(fragments, currency))
+  return listUprightLayouts(lines, currency)
+    .map(groupRows)
+    .map(textRows => classifyRows(textRows, currency))
+    .map(rows => selectReading(rows, currency))
     .reduce(selectBetterReading).receipt;
 }

@@ -8,11 +8,11 @@ export interface PricedEntry extends Described {
   amount: number;
 }
 
-/** A number without a multiplication sign, before or after the name. OCR reads a lone 1 as a stroke. */
-const COUNT_PATTERNS = [
-  /^([1-9]\d{0,2}|[IÎl|])(?:[.,]0{1,3})?(?:\s+|$)(?!%|(?:oz|[cm]l|OZ|[CM]L)\b)/,
-  /\s([1-9]\d{0,2})(?:[.,]0{1,3})?$/,
-];
+// A number without a multiplication sign. OCR reads a lone 1 as a stroke.
+const LEADING_COUNT_PATTERN =
+  /^([1-9]\d{0,2}|[IÎl|])(?:[.,]0{1,3})?(?:\s+|$)(?!%|(?:oz|[cm]?l|OZ|[CM]?L)\s)/;
+const TRAILING_COUNT_PATTERN = /\s([1-9]\d{0,2})(?:[.,]0{1,3})?$/;
+const COUNT_PATTERNS = [LEADING_COUNT_PATTERN, TRAILING_COUNT_PATTERN];
 
 /** The share of a column's numbers that must divide their row totals for it to hold quantities. */
 const MIN_DIVISIBLE_SHARE = 0.7;
@@ -39,8 +39,13 @@ function resolveColumn(
     const count = findCount(label, pattern);
     return count === null ? [] : [amount % count];
   });
+  // More names end with a number than start with one.
+  const minRowCount =
+    pattern === LEADING_COUNT_PATTERN
+      ? unresolved.length / 2
+      : (entries.length + 1) / 2;
   const isQuantityColumn =
-    remainders.length > unresolved.length / 2 &&
+    remainders.length >= minRowCount &&
     remainders.filter(remainder => remainder === 0).length >=
       Math.floor(MIN_DIVISIBLE_SHARE * remainders.length);
 

@@ -1,6 +1,6 @@
 import {sumAmounts, type Currency} from '@nightjar/domain';
+import {findMaximum} from './arrays';
 import {listCharges, type Charge} from './charges';
-import {isPriced, type Row} from './classifyRows';
 import {
   applyCombination,
   listCombinations,
@@ -8,6 +8,7 @@ import {
 } from './combinations';
 import {buildEntries, type Entry} from './entries';
 import {buildItems} from './items';
+import {isPriced, type Row} from './rowKinds';
 import {listBoundaries, type Boundary} from './sections';
 import {weighTotals} from './totals';
 import type {Receipt} from './types';
@@ -38,15 +39,6 @@ const BOUNDARY_PENALTIES = {before: 3, at: 0, after: 0.8};
 
 /** Priced rows beyond this many below the items are card slips and advertising. */
 const MAX_SUMMARY_ROW_COUNT = 40;
-
-function findMaximum<Value>(
-  values: readonly Value[],
-  getScore: (value: Value) => number,
-): Value {
-  return values
-    .map(value => ({value, score: getScore(value)}))
-    .reduce((best, other) => (other.score > best.score ? other : best)).value;
-}
 
 function scoreTotal(
   total: number | null,
@@ -144,7 +136,7 @@ function readAtBoundary(
     .filter(isPriced)
     .slice(0, MAX_SUMMARY_ROW_COUNT);
   const summary = {
-    weightByTotal: weighTotals(summaryRows),
+    weightByTotal: weighTotals(summaryRows, currency),
     subtotal: summaryRows
       .filter(({tags, kind}) => kind === 'subtotal' && tags.has('subtotal'))
       .pop()?.amount,

@@ -24,7 +24,7 @@ export interface RowFields {
 type AmountFields = Pick<RowFields, 'label' | 'amount' | 'confidence'>;
 
 const COUNT = '([1-9]\\d{0,2})(?:[.,]0{1,3})?';
-const PIECE_UNIT = '(?:db|adag|stk|st|pz|pcs?)\\b\\.?';
+const PIECE_UNIT = '(?:db|adag|stk|pz)\\b\\.?';
 
 /** Matches the text before a unit price: `2 x`, `(2 @`, `n.2 *`, `2,000 db`. */
 const MULTIPLIER_PATTERN = new RegExp(
@@ -35,7 +35,8 @@ const WEIGHT_PATTERN = /\d+[.,]? ?\d*\S?\s?(?:kg|lb)\s?[x*@]?\s?$/i;
 const PER_UNIT_PATTERN = /^ ?(?:\/ ?[a-z]{1,4}|each|ea)\b/i;
 
 const QUANTITY_PATTERNS = [
-  new RegExp(`^\\W*${COUNT}\\s?(?:[xX*](?=\\s|$)|x(?=[A-Z])|${PIECE_UNIT})`),
+  new RegExp(`^\\W*${COUNT}\\s?(?:[x*](?=\\s|$)|${PIECE_UNIT})`, 'i'),
+  new RegExp(`^${COUNT} ?x(?=[A-Z])`),
   new RegExp(`\\s\\(?${COUNT} ?(?:x|${PIECE_UNIT})\\)?\\s*$`, 'i'),
   new RegExp(`\\s\\(?x ?${COUNT}\\)?\\s*$`, 'i'),
 ];

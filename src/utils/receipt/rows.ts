@@ -1,10 +1,5 @@
-import {
-  computeMedian,
-  estimateTextHeight,
-  isLeftOf,
-  sliceAround,
-  type Fragment,
-} from './fragments';
+import {computeMedian, sliceAround} from './arrays';
+import {estimateTextHeight, isLeftOf, type Fragment} from './fragments';
 
 export interface TextRow {
   /** A tab separates columns, and a space separates words. */

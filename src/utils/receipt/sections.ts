@@ -1,13 +1,15 @@
-import {
-  findLargestAmount,
-  isPriced,
-  isSummary,
-  type PricedRow,
-  type Row,
-} from './classifyRows';
-import {resemblesItem, type Entry} from './entries';
+import type {Entry} from './entries';
 import {findPrintedCounts} from './quantities';
 import {hasName} from './rowFields';
+import {
+  findLargestAmount,
+  isCertainItem,
+  isNameRow,
+  isPriced,
+  isSummary,
+  resemblesItem,
+  type Row,
+} from './rowKinds';
 
 /** A row at which the items may end and the summary begin. */
 export interface Boundary {
@@ -22,6 +24,9 @@ const MAX_LATER_COUNT = 12;
 /** A misread summary label has at least this share of the sum above it, which a dish rarely has. */
 const MIN_SUMMARY_SHARE = 0.8;
 
+/** A dish often costs as much as the sum of up to this many above it. */
+const MAX_COINCIDENT_COUNT = 2;
+
 interface ItemTally {
   sum: number;
   count: number;
@@ -33,43 +38,57 @@ function isVatTableHeader({tags, amount}: Row): boolean {
   return amount === null && tags.has('tax') && tags.has('subtotal');
 }
 
-function assessLabelledRow(row: PricedRow, {sum, count}: ItemTally): Evidence {
-  const isLarge = count > 1 && row.amount >= MIN_SUMMARY_SHARE * sum;
-  return (count > 0 && !resemblesItem(row)) || isLarge ? 'strong' : 'weak';
-}
-
-/** Whether `row` starts the summary, given the `tally` of the entries above it. */
+/** Whether the row at `rowIndex` starts the summary, given the `tally` of the entries above it. */
 function assessRow(
-  row: Row,
-  next: Row | undefined,
+  rows: readonly Row[],
+  rowIndex: number,
   tally: ItemTally,
   largestSum: number,
 ): Evidence {
-  if (!isPriced(row)) {
-    return tally.count > 0 && isVatTableHeader(row) ? 'strong' : 'none';
+  const [previous, row, next] = [-1, 0, 1].map(
+    offset => rows[rowIndex + offset],
+  );
+  if (row && isVatTableHeader(row) && tally.count > 0) {
+    return 'strong';
   }
   if (
+    !row ||
+    !isPriced(row) ||
     row.kind === 'discount' ||
-    (row.confidence === 'unlikely' && row.quality !== 'exact')
+    (row.confidence === 'unlikely' &&
+      !(isSummary(row) && row.quality === 'exact'))
   ) {
     return 'none';
   }
+
   const hasCount = findPrintedCounts(row).length > 0;
   const nextCharge =
     next?.kind === 'tax' || next?.kind === 'tip' ? (next.amount ?? 0) : 0;
   const reachesTotal =
     row.amount === largestSum || row.amount + nextCharge === largestSum;
+  const isLarge =
+    tally.count > 1 && row.amount >= MIN_SUMMARY_SHARE * tally.sum;
   if (reachesTotal && !hasCount && tally.count > 1) {
     return 'strong';
   }
   if (isSummary(row)) {
-    return assessLabelledRow(row, tally);
+    const isAmongItems =
+      largestSum > row.amount && next !== undefined && isCertainItem(next);
+    return isLarge || (tally.count > 0 && !resemblesItem(row) && !isAmongItems)
+      ? 'strong'
+      : 'weak';
   }
-  // A dish often costs as much as the one or two above it.
-  const isDistinctive = reachesTotal || !hasName(row.label) || tally.count > 2;
-  return row.amount === tally.sum && !hasCount && isDistinctive
-    ? 'weak'
-    : 'none';
+  if (hasCount) {
+    return 'none';
+  }
+
+  const isNameless = !hasName(row.label) && !isNameRow(previous);
+  if (isNameless && isLarge && tally.count > MAX_COINCIDENT_COUNT) {
+    return 'strong';
+  }
+  const isDistinctive =
+    reachesTotal || !hasName(row.label) || tally.count > MAX_COINCIDENT_COUNT;
+  return row.amount === tally.sum && isDistinctive ? 'weak' : 'none';
 }
 
 export function listBoundaries(
@@ -88,7 +107,7 @@ export function listBoundaries(
 
   rows.forEach((row, rowIndex) => {
     const evidence = hasNewEntry
-      ? assessRow(row, rows[rowIndex + 1], tally, largestSum)
+      ? assessRow(rows, rowIndex, tally, largestSum)
       : 'none';
     if (evidence === 'weak' && later.length === 0) {
       earlier.push({rowIndex, position: 'before'});

@@ -1,10 +1,5 @@
-import {
-  computeMedian,
-  estimateTextHeight,
-  isLeftOf,
-  sliceAround,
-  type Fragment,
-} from './fragments';
+import {computeMedian, sliceAround} from './arrays';
+import {estimateTextHeight, isLeftOf, type Fragment} from './fragments';
 
 /** A slope is dy/dx along a printed row; 0.24 is 13.5 degrees. */
 const MAX_SLOPE = 0.24;

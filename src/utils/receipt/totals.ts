@@ -1,6 +1,10 @@
-import {findLargestAmount, type PricedRow} from './classifyRows';
+import type {Currency} from '@nightjar/domain';
+import {isTaxAdded} from './charges';
+import {findLargestAmount, type PricedRow} from './rowKinds';
 
-/** How strongly one row supports its amount as the total. */
+type Vote = [amount: number, weight: number];
+
+// How strongly one row supports its amount as the total.
 const TOTAL_WEIGHT = 3;
 const PAYMENT_WEIGHT = 2;
 const DOUBTFUL_WEIGHT = 1.5;
@@ -18,17 +22,28 @@ function isReliable(row: PricedRow): boolean {
   );
 }
 
+function isSurcharge(
+  row: PricedRow | undefined,
+  currency: Currency,
+): row is PricedRow {
+  return (
+    (row?.kind === 'tip' || (row?.kind === 'tax' && isTaxAdded(currency))) &&
+    !row.tags.has('included') &&
+    !row.tags.has('suggestion')
+  );
+}
+
 /** True if a sum in `laterRows` shows that `row` is an intermediate sum. */
 function isSuperseded(
   row: PricedRow,
   laterRows: readonly PricedRow[],
+  currency: Currency,
 ): boolean {
   return laterRows.some((later, index) => {
     const previous = laterRows[index - 1];
     if (
-      (previous?.kind === 'tip' || previous?.kind === 'tax') &&
-      later.amount === row.amount + previous.amount &&
-      laterRows[index + 1]?.kind !== 'change'
+      isSurcharge(previous, currency) &&
+      later.amount === row.amount + previous.amount
     ) {
       return true;
     }
@@ -43,20 +58,10 @@ function isSuperseded(
   });
 }
 
-function listLabelledVotes(
+function listPaymentVotes(
   row: PricedRow,
   laterRows: readonly PricedRow[],
-): [amount: number, weight: number][] {
-  if (row.kind === 'total' && !isSuperseded(row, laterRows)) {
-    return [[row.amount, isReliable(row) ? TOTAL_WEIGHT : DOUBTFUL_WEIGHT]];
-  }
-  if (
-    row.kind !== 'payment' ||
-    (row.confidence === 'unlikely' && row.quality !== 'exact') ||
-    (!isReliable(row) && isSuperseded(row, laterRows))
-  ) {
-    return [];
-  }
+): Vote[] {
   const change = laterRows.slice(0, 2).find(({kind}) => kind === 'change');
   const paidAmount = Math.abs(row.amount);
   return change
@@ -67,25 +72,49 @@ function listLabelledVotes(
     : [[paidAmount, isReliable(row) ? PAYMENT_WEIGHT : UNLABELLED_WEIGHT]];
 }
 
+function listVotes(
+  row: PricedRow,
+  laterRows: readonly PricedRow[],
+  largestTotal: number,
+  currency: Currency,
+): Vote[] {
+  const isLegible = row.confidence !== 'unlikely';
+  const isFinal = !isSuperseded(row, laterRows, currency);
+  switch (row.kind) {
+    case 'total':
+      return isFinal
+        ? [[row.amount, isReliable(row) ? TOTAL_WEIGHT : DOUBTFUL_WEIGHT]]
+        : [];
+    case 'payment':
+      return row.quality === 'exact' || (isLegible && isFinal)
+        ? listPaymentVotes(row, laterRows)
+        : [];
+    // A total whose label is missing or unknown, or a provisional bill that ends with its subtotal.
+    case 'item':
+    case 'subtotal':
+      return isLegible &&
+        row.amount >= largestTotal &&
+        !isSurcharge(laterRows[0], currency)
+        ? [[row.amount, UNLABELLED_WEIGHT]]
+        : [];
+    default:
+      return [];
+  }
+}
+
 /** Maps each amount that could be the total to the weight of the rows that print it. */
 export function weighTotals(
   summaryRows: readonly PricedRow[],
+  currency: Currency,
 ): Map<number, number> {
-  const votes = summaryRows.flatMap((row, index) =>
-    listLabelledVotes(row, summaryRows.slice(index + 1)),
-  );
-  const legibleRows = summaryRows.filter(
-    ({confidence}) => confidence !== 'unlikely',
-  );
   const largestTotal = findLargestAmount(summaryRows, 'total');
-  for (const {kind, amount} of legibleRows) {
-    if ((kind === 'item' || kind === 'subtotal') && amount >= largestTotal) {
-      votes.push([amount, UNLABELLED_WEIGHT]);
-    }
-  }
-
+  const votes = summaryRows
+    .flatMap((row, index) =>
+      listVotes(row, summaryRows.slice(index + 1), largestTotal, currency),
+    )
+    .filter(([amount]) => amount > 0);
   const weightByTotal = new Map<number, number>();
-  for (const [amount, weight] of votes.filter(([value]) => value > 0)) {
+  for (const [amount, weight] of votes) {
     weightByTotal.set(amount, (weightByTotal.get(amount) ?? 0) + weight);
   }
   return weightByTotal;

@@ -13,7 +13,6 @@ export const ENGLISH_KEYWORDS: KeywordTable = {
     'total with service',
     'bill amount',
     'check amount',
-    'gross',
   ],
   due: ['due', 'to pay', 'payable', 'balance', 'bal', 'outstanding'],
   subtotal: [

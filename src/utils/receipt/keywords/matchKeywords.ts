@@ -23,6 +23,9 @@ const KEYWORD_TABLES = [
 const MAX_PHRASE_WORD_COUNT = 4;
 const MIN_WORD_LENGTH = 3;
 const MIN_FUZZY_LENGTH = 5;
+const MAX_FUZZY_LENGTH = 20;
+/** Beside unknown words, a shorter near match is more often a dish: "Summer roll" is not "Summe". */
+const MIN_PARTIAL_FUZZY_LENGTH = 7;
 
 const CONFUSABLE_CHARACTERS: Record<string, string> = {
   0: 'o',
@@ -115,6 +118,9 @@ function findCompoundTags(word: string): KeywordTag[] {
 }
 
 function findFuzzyTag(word: string): KeywordTag | undefined {
+  if (word.length > MAX_FUZZY_LENGTH) {
+    return undefined;
+  }
   return listEditPatterns(word)
     .map(pattern => TAG_BY_EDIT_PATTERN.get(pattern))
     .find(Boolean);
@@ -144,8 +150,14 @@ export function matchKeywords(label: string): KeywordMatch {
   if (unknownWords.length === 0) {
     return {tags, quality: 'exact'};
   }
-  const fuzzyTag = findFuzzyTag(unknownWords.join(''));
-  return fuzzyTag
-    ? {tags: tags.add(fuzzyTag), quality: 'fuzzy'}
-    : {tags, quality: 'partial'};
+  const fuzzyTag =
+    findFuzzyTag(words.join('')) ?? findFuzzyTag(unknownWords.join(''));
+  if (fuzzyTag) {
+    return {tags: tags.add(fuzzyTag), quality: 'fuzzy'};
+  }
+  unknownWords
+    .filter(word => word.length >= MIN_PARTIAL_FUZZY_LENGTH)
+    .flatMap(word => findFuzzyTag(word) ?? [])
+    .forEach(tag => tags.add(tag));
+  return {tags, quality: 'partial'};
 }
