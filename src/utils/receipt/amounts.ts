@@ -10,12 +10,16 @@ export interface AmountMatch {
 export const CURRENCY_MARKER =
   '(?:[£$€]|(?:euros?|eur|gbp|usd|huf|ft)(?![a-z]))';
 
+// PREFIX and SUFFIX each capture a minus sign; a hyphenated word or a leader has none.
 const PREFIX = `(?:${CURRENCY_MARKER}\\s?)?((?<![\\w-])-)?(?:${CURRENCY_MARKER}\\s?)?`;
+/** Rejects dates, times, percentages, volumes and weights. */
 const NOT_A_MEASURE = '(?![.,/-]?\\d|: ?\\d| ?%| ?(?:[cdm]?l|ltr|kg|lb|oz)\\b)';
 const SUFFIX = `${NOT_A_MEASURE}(-(?!-))?(?:\\s?${CURRENCY_MARKER})?`;
 
+/** `1,250.00`, `17, 50`, `.99` */
 const DECIMAL_NUMBER =
   '(?<!\\d[.,]?)((?:[1-9]\\d{0,2}(?:[.,]\\d{3})+|\\d{1,7}) ?[.,]\\s?\\d\\d|(?<=[\\s£$€-])\\.\\d\\d)';
+/** `1 290`, `1.290,00`, `990,-` */
 const WHOLE_NUMBER =
   '(?<![a-z\\d/#]|\\d[.,:-])([1-9]\\d{0,2}(?:(?: ?[.,] ?| )\\d{3})+|[1-9]\\d{1,6}|0)(?:[.,](?:00|-))?(?!g)';
 
@@ -25,69 +29,8 @@ const DECIMAL_AMOUNT_PATTERN = new RegExp(
 );
 const WHOLE_AMOUNT_PATTERN = new RegExp(PREFIX + WHOLE_NUMBER + SUFFIX, 'gi');
 
-/** Excludes litres, as in `0,5l`. */
-const DECIMAL_LOOKALIKE_PATTERN =
-  /(?<![A-Za-zÀ-ž\d])[\dOoIlSBZ]{1,4}[.,][\dOoDIlSBZ]{2}(?<!(?:^| )[01O][.,].l)(?![A-Za-z\d])/g;
-const WHOLE_LOOKALIKE_PATTERN =
-  /(?<=\s)(?:[\dIl] )?[\dOIlS][\dOoIlSB]{2,}(?=\s?Ft|$)/g;
-const DIGIT_BY_LOOKALIKE: Record<string, string> = {
-  O: '0',
-  o: '0',
-  D: '0',
-  I: '1',
-  l: '1',
-  Z: '2',
-  S: '5',
-  B: '8',
-};
-
 export function hasDecimals(currency: Currency): boolean {
   return CURRENCY_EXPONENTS[currency] > 0;
-}
-
-function restoreDigits(token: string): string {
-  return /\d/.test(token)
-    ? token.replace(/[a-z]/gi, letter => DIGIT_BY_LOOKALIKE[letter] ?? letter)
-    : token;
-}
-
-/** In `2 Fröccs 450 900`, the quantity shows that the space is no group separator. */
-function separateUnitPrice(text: string): string {
-  const match = /^(.*\s)(\d{3}) (\d{3}(?: ?Ft)?)$/.exec(text);
-  if (!match) {
-    return text;
-  }
-  const [, label = '', unitPrice = '', rowTotal = ''] = match;
-  const counts = [
-    1,
-    ...(label.match(/\d+/g) ?? []).map(Number).filter(Boolean),
-  ];
-  return counts.includes(parseInt(rowTotal, 10) / Number(unitPrice))
-    ? `${label}${unitPrice}\t${rowTotal}`
-    : text;
-}
-
-/** Unifies symbols, restores digits that were read as letters, and completes `14,-` and `£14`. */
-export function normalizeNumbers(text: string, currency: Currency): string {
-  const unified = text
-    .replace(/[−–—﹣]/g, '-')
-    .replace(/×/g, 'x')
-    .replace(/￡/g, '£')
-    .replace(/‚/g, ',')
-    .replace(/[〔（]/g, '(')
-    .replace(/[〕）]/g, ')')
-    .replace(/^[Il|](?= ?[xX]\s)/, '1');
-  if (!hasDecimals(currency)) {
-    return separateUnitPrice(
-      unified.replace(WHOLE_LOOKALIKE_PATTERN, restoreDigits),
-    );
-  }
-  return unified
-    .replace(DECIMAL_LOOKALIKE_PATTERN, restoreDigits)
-    .replace(/(\d)(?: ?; ?|[.,]{2}|·)(?=\d\d(?!\d))/g, '$1.')
-    .replace(/(\d)[.,]-{1,2}(?=\s|$)/g, '$1.00')
-    .replace(/([\t£$€:] ?\d{1,2}) (?=\d{3}[.,]\d\d)/g, '$1')
-    .replace(/[£$€] ?\d{1,2}$|(?<![\d.,])\s\d{1,2}(?= ?€$)/, '$&.00');
 }
 
 export function findAmounts(text: string, currency: Currency): AmountMatch[] {

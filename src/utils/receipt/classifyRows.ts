@@ -125,8 +125,8 @@ function joinSplitSummaries(rows: readonly Row[]): Row[] {
   return joinedRows;
 }
 
-/** Below the total, ignores a table of proposed tips and the totals that they would give. */
-function ignoreSuggestedTips(rows: readonly Row[]): Row[] {
+/** Below the total, marks proposed tips and ignores the totals that they would give. */
+function markSuggestedTips(rows: readonly Row[]): Row[] {
   const totalIndex = rows.findIndex(
     row => row.kind === 'total' && isPriced(row),
   );
@@ -139,11 +139,13 @@ function ignoreSuggestedTips(rows: readonly Row[]): Row[] {
       totalIndex >= 0 &&
       index > totalIndex &&
       (row.tags.has('suggestion') || (hasSeveralRates && isTipRate(row)));
-    const isProposal =
-      row.kind === 'total'
-        ? !row.tags.has('due')
-        : row.kind === 'item' || (row.kind === 'tip' && row.unitPrice !== null);
-    return isInSuggestions && isProposal ? {...row, kind: 'ignored'} : row;
+    if (!isInSuggestions) {
+      return row;
+    }
+    const isProposedTotal = row.kind === 'total' && !row.tags.has('due');
+    return isProposedTotal || row.kind === 'item'
+      ? {...row, kind: 'ignored'}
+      : {...row, tags: new Set(row.tags).add('suggestion')};
   });
 }
 
@@ -170,5 +172,5 @@ export function classifyRows(
   currency: Currency,
 ): Row[] {
   const rows = textRows.map(textRow => classifyRow(textRow, currency));
-  return ignoreSuggestedTips(restoreDishes(joinSplitSummaries(rows)));
+  return markSuggestedTips(restoreDishes(joinSplitSummaries(rows)));
 }

@@ -14,6 +14,10 @@ export interface Combination {
 /** Bounds the time, and the probability that a combination matches a total by coincidence. */
 const MAX_COMBINATION_COUNT = 96;
 
+export function sumFirstChoices(choices: readonly AmountChoice[]): number {
+  return sumAmounts(choices.map(({amounts}) => amounts[0]));
+}
+
 /** Picks one amount from each of `choices`, in order of how many first choices are replaced. */
 export function listCombinations(
   choices: readonly AmountChoice[],
@@ -23,7 +27,7 @@ export function listCombinations(
   );
   const combinations: Combination[] = [
     {
-      sum: sumAmounts(choices.map(({amounts}) => amounts[0])),
+      sum: sumFirstChoices(choices),
       substitutions: [],
     },
   ];

@@ -141,7 +141,9 @@ function attachQuantityRows(
     const entry = entryByRowIndex.get(
       isException ? index - offset : index + offset,
     );
-    if (entry?.quantity === null) {
+    const mayBeOwnItem =
+      entryByRowIndex.has(index) && isNameRow(rows[index - 1]);
+    if (entry?.quantity === null && !mayBeOwnItem) {
       entryByRowIndex.set(entry.rowIndex, {
         ...entry,
         quantity: row.quantity,

@@ -1,11 +1,12 @@
 import {LIMITS} from '@nightjar/domain';
+import {applyReplacements, type Replacement} from './normalizeText';
 import {resolveQuantities, type PricedEntry} from './quantities';
 import type {ReceiptItem} from './types';
 
 /** Shown for a price whose name was not recognised. */
 const FALLBACK_NAME = 'Item';
 
-const NAME_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+const NAME_REPLACEMENTS: Replacement[] = [
   // Leaders and decoration: "Pie.....", "**Pie**".
   [/[.\-_=]{2,}|[*|]/g, ' '],
   [/\s+/g, ' '],
@@ -22,10 +23,7 @@ const NAME_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 ];
 
 function cleanName(label: string): string {
-  const name = NAME_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    label,
-  );
+  const name = applyReplacements(label, NAME_REPLACEMENTS);
   return /[a-zÀ-ž]|\d{3}/i.test(name) ? name : FALLBACK_NAME;
 }
 

@@ -1,11 +1,11 @@
 import type {Currency} from '@nightjar/domain';
 import {findMaximum} from './arrays';
 import {classifyRows} from './classifyRows';
-import {listOrientations, type Fragment} from './fragments';
+import {listOrientations} from './fragments';
 import {hasName} from './rowFields';
 import {isSummary, type Row} from './rowKinds';
 import {groupRows} from './rows';
-import {listDeskewedLayouts} from './skew';
+import {listDeskewedLayouts, type Layout} from './skew';
 import type {ReceiptLine} from './types';
 
 const ROTATION_PENALTY = 3;
@@ -29,10 +29,10 @@ function scoreOrientation(rows: readonly Row[]): number {
 export function listUprightLayouts(
   lines: readonly ReceiptLine[],
   currency: Currency,
-): Fragment[][] {
+): Layout[] {
   const orientations = listOrientations(lines).map(({fragments, isRotated}) => {
     const layouts = listDeskewedLayouts(fragments);
-    const rows = classifyRows(groupRows(layouts[0] ?? []), currency);
+    const rows = classifyRows(groupRows(layouts[0]?.fragments ?? []), currency);
     return {
       layouts,
       score: scoreOrientation(rows) - (isRotated ? ROTATION_PENALTY : 0),

@@ -3,6 +3,7 @@ import {classifyRows} from './classifyRows';
 import {listUprightLayouts} from './layouts';
 import {selectReading, type Reading} from './readings';
 import {groupRows} from './rows';
+import type {Layout} from './skew';
 import type {Receipt, ReceiptLine} from './types';
 
 /** The score by which a geometrically less likely layout must lead. */
@@ -11,6 +12,18 @@ const UNRECONCILED_MARGIN = 3;
 
 /** A wrong layout can reconcile by losing most of the items. */
 const MIN_RETAINED_ITEM_SHARE = 0.6;
+
+/** Converts a layout's alignment to the unit of a reading's score. */
+const ALIGNMENT_WEIGHT = 0.7;
+
+function readLayout(
+  {fragments, alignment}: Layout,
+  currency: Currency,
+): Reading {
+  const rows = classifyRows(groupRows(fragments), currency);
+  const {receipt, score} = selectReading(rows, currency);
+  return {receipt, score: score + ALIGNMENT_WEIGHT * alignment};
+}
 
 function isReconciled({receipt}: Reading): boolean {
   return computeItemisedTotal(receipt) === receipt.total;
@@ -37,8 +50,6 @@ export function parseReceipt(
   currency: Currency,
 ): Receipt {
   return listUprightLayouts(lines, currency)
-    .map(groupRows)
-    .map(textRows => classifyRows(textRows, currency))
-    .map(rows => selectReading(rows, currency))
+    .map(layout => readLayout(layout, currency))
     .reduce(selectBetterReading).receipt;
 }

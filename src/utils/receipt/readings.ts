@@ -4,6 +4,7 @@ import {listCharges, type Charge} from './charges';
 import {
   applyCombination,
   listCombinations,
+  sumFirstChoices,
   type Combination,
 } from './combinations';
 import {buildEntries, type Entry} from './entries';
@@ -69,6 +70,21 @@ function scoreSolution(
   );
 }
 
+/** A tip that leads from the subtotal to the total cannot be omitted to offset a misread price. */
+function confirmTips(
+  charges: Charge[],
+  {subtotal, weightByTotal}: Summary,
+): Charge[] {
+  const isConfirmed =
+    subtotal !== undefined &&
+    weightByTotal.has(subtotal + sumFirstChoices(charges));
+  return charges.map(charge =>
+    isConfirmed && charge.field === 'tip'
+      ? {...charge, amounts: [charge.amounts[0]]}
+      : charge,
+  );
+}
+
 /** A substitution is admitted only if it gives a printed sum exactly, so a misread price remains a mismatch. */
 function listSolutions(
   entries: readonly Entry[],
@@ -130,7 +146,7 @@ function readAtBoundary(
   const entries = allEntries.filter(
     ({rowIndex}) => rowIndex < boundary.rowIndex,
   );
-  const charges = listCharges(rows, boundary.rowIndex, currency);
+
   const summaryRows = rows
     .slice(boundary.rowIndex)
     .filter(isPriced)
@@ -141,6 +157,10 @@ function readAtBoundary(
       .filter(({tags, kind}) => kind === 'subtotal' && tags.has('subtotal'))
       .pop()?.amount,
   };
+  const charges = confirmTips(
+    listCharges(rows, boundary.rowIndex, currency),
+    summary,
+  );
   const solution = findMaximum(
     listSolutions(entries, charges, summary),
     other => scoreSolution(other, summary),

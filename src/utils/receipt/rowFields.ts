@@ -4,8 +4,8 @@ import {
   findAmounts,
   findDamagedAmount,
   hasDecimals,
-  normalizeNumbers,
 } from './amounts';
+import {normalizeText} from './normalizeText';
 import type {TextRow} from './rows';
 
 /** Whether a number is the row's price. Arithmetic may overrule `likely` and `unlikely`. */
@@ -41,8 +41,6 @@ const QUANTITY_PATTERNS = [
   new RegExp(`\\s\\(?x ?${COUNT}\\)?\\s*$`, 'i'),
 ];
 
-/** Hungarian tills print a code such as `C00` at either end of a row. */
-const VAT_CODE_PATTERN = /^[A-E][0O][\dO]\s|\s[A-E][0O][\dO]$/;
 const CURRENCY_MARKER_PATTERN = new RegExp(CURRENCY_MARKER, 'gi');
 const WORD_PATTERN = /[a-zÀ-ž]{4}|[a-zÀ-ž]{2}.*\s.*[a-zÀ-ž]{3}/i;
 
@@ -160,10 +158,7 @@ function extractQuantity(label: string): Pick<RowFields, 'label' | 'quantity'> {
 }
 
 export function parseRowFields(row: TextRow, currency: Currency): RowFields {
-  const text = normalizeNumbers(
-    row.text.replace(VAT_CODE_PATTERN, ''),
-    currency,
-  );
+  const text = normalizeText(row.text, currency);
   const multiplication = extractMultiplication(text, currency);
   const amountFields = extractAmount(
     {...row, text: multiplication?.label ?? text},

@@ -83,11 +83,18 @@ function assessRow(
   }
 
   const isNameless = !hasName(row.label) && !isNameRow(previous);
-  if (isNameless && isLarge && tally.count > MAX_COINCIDENT_COUNT) {
+  const hasOnlyFiller = row.tags.has('filler') && row.quality === 'exact';
+  if (
+    isLarge &&
+    (hasOnlyFiller || (isNameless && tally.count > MAX_COINCIDENT_COUNT))
+  ) {
     return 'strong';
   }
   const isDistinctive =
-    reachesTotal || !hasName(row.label) || tally.count > MAX_COINCIDENT_COUNT;
+    reachesTotal ||
+    hasOnlyFiller ||
+    !hasName(row.label) ||
+    tally.count > MAX_COINCIDENT_COUNT;
   return row.amount === tally.sum && isDistinctive ? 'weak' : 'none';
 }
 

@@ -18,15 +18,49 @@ const RANGE_STARTS = SLOPES.map((_, index) => index).filter(
 
 /** Each fragment is compared with this many on either side, which keeps the time linear. */
 const NEIGHBOUR_COUNT = 16;
-const LAYOUT_COUNT = 4;
+
+const LAYOUT_COUNT = 6;
+const MIN_SLOPE_DIFFERENCE = 0.012;
+
+// Penalties are relative to the score of 1 for one perfectly aligned fragment.
 const SLOPE_CHANGE_PENALTY = 0.15;
 const STEEPNESS_PENALTY = 0.3;
-const FRAME_OVERFLOW_PENALTY = 0.5;
+const FRAME_MISFIT_PENALTY = 0.5;
+
+/** Height over width of a double-height character. */
+const MAX_CHARACTER_ASPECT_RATIO = 4.5;
+
+export interface Layout {
+  /** Levelled, and sorted by `y`. */
+  fragments: Fragment[];
+  /** Approximately the number of fragments that are level with a neighbour. */
+  alignment: number;
+}
+
+interface Skew {
+  score: number;
+  slopes: number[];
+  medianSlope: number;
+}
 
 interface SlopePath {
   score: number;
   slope: number;
   previous?: SlopePath;
+}
+
+/** Frames are axis-aligned, so sloped text makes them taller by slope times width. */
+function fitsFrame(
+  {text, width, height}: Fragment,
+  slope: number,
+  textHeight: number,
+): boolean {
+  const characterHeight = height - Math.abs(slope) * width;
+  const maxHeight = Math.max(
+    2 * textHeight,
+    (MAX_CHARACTER_ASPECT_RATIO * width) / text.length,
+  );
+  return characterHeight >= textHeight / 3 && characterHeight <= maxHeight;
 }
 
 /** Scores each of `SLOPES` by how well it aligns `fragment` with a neighbour on its left. */
@@ -37,18 +71,17 @@ function scoreSlopes(
 ): number[] {
   const leftNeighbours = neighbours.filter(other => isLeftOf(other, fragment));
   return SLOPES.map(slope => {
-    const offset = leftNeighbours.reduce(
-      (minimum, {x, y}) =>
-        Math.min(minimum, Math.abs(fragment.y - y - slope * (fragment.x - x))),
-      Infinity,
-    );
-    const alignment = Math.max(0, 1 - ((2 * offset) / textHeight) ** 2);
-    const overflowsFrame =
-      Math.abs(slope) * fragment.width > fragment.height - textHeight / 3;
+    let alignment = 0;
+    for (const {x, y} of leftNeighbours) {
+      const offset = fragment.y - y - slope * (fragment.x - x);
+      const closeness = 1 - ((2 * offset) / textHeight) ** 2;
+      alignment = closeness > alignment ? closeness : alignment;
+    }
+
     return (
       alignment -
       STEEPNESS_PENALTY * Math.abs(slope) -
-      (overflowsFrame ? FRAME_OVERFLOW_PENALTY : 0)
+      (fitsFrame(fragment, slope, textHeight) ? 0 : FRAME_MISFIT_PENALTY)
     );
   });
 }
@@ -85,16 +118,35 @@ function findSlopePath(
   return paths.reduce(selectBetterPath);
 }
 
-function removeSkew(
-  fragments: readonly Fragment[],
-  path: SlopePath,
-): Fragment[] {
-  const centreX = computeMedian(fragments.map(({x}) => x));
+function traceSkew(path: SlopePath): Skew {
   const slopes: number[] = [];
   for (let step = path; step.previous; step = step.previous) {
     slopes.push(step.slope);
   }
-  slopes.reverse();
+  return {
+    score: path.score,
+    slopes: slopes.reverse(),
+    medianSlope: computeMedian(slopes),
+  };
+}
+
+/** Overlapping ranges often find the same slopes. */
+function removeSimilarSkews(skews: readonly Skew[]): Skew[] {
+  return skews.filter(({medianSlope}, index) =>
+    skews
+      .slice(0, index)
+      .every(
+        other =>
+          Math.abs(other.medianSlope - medianSlope) > MIN_SLOPE_DIFFERENCE,
+      ),
+  );
+}
+
+function removeSkew(
+  fragments: readonly Fragment[],
+  slopes: readonly number[],
+): Fragment[] {
+  const centreX = computeMedian(fragments.map(({x}) => x));
   return fragments
     .map((fragment, index) => ({
       ...fragment,
@@ -104,12 +156,10 @@ function removeSkew(
 }
 
 /**
- * Returns levelled copies of `fragments` (sorted by `y`), best aligned first. There are several,
+ * Returns layouts of `fragments` (sorted by `y`), best aligned first. There are several,
  * because a slope that pairs each price with the next row's name aligns almost as well.
  */
-export function listDeskewedLayouts(
-  fragments: readonly Fragment[],
-): Fragment[][] {
+export function listDeskewedLayouts(fragments: readonly Fragment[]): Layout[] {
   const textHeight = estimateTextHeight(fragments);
   const scoreTable = fragments.map((fragment, index) =>
     scoreSlopes(
@@ -118,8 +168,13 @@ export function listDeskewedLayouts(
       textHeight,
     ),
   );
-  return RANGE_STARTS.map(rangeStart => findSlopePath(scoreTable, rangeStart))
-    .sort((a, b) => b.score - a.score)
+  const skews = RANGE_STARTS.map(rangeStart =>
+    traceSkew(findSlopePath(scoreTable, rangeStart)),
+  ).sort((a, b) => b.score - a.score);
+  return removeSimilarSkews(skews)
     .slice(0, LAYOUT_COUNT)
-    .map(path => removeSkew(fragments, path));
+    .map(({slopes, score}) => ({
+      fragments: removeSkew(fragments, slopes),
+      alignment: score,
+    }));
 }
