@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@nightjar/domain';
+import {DAY_MS, MINUTE_MS} from '@nightjar/domain';
 import {normalizeSearchText} from '../../searchText';
 import {FieldError, quoteValue} from './fieldError';
 
@@ -20,6 +20,8 @@ const TIME_PATTERN =
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?$/;
 const YEAR_LAST_PATTERN =
   /^(?:\p{L}+\.?,? )?(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/u;
+const SERIAL_NUMBER_PATTERN = /^[4-6]\d{4}([.,]\d+)?$/;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const MONTH_NAME_LOCALES = ['en-GB', 'en-US', 'fr', 'de', 'it', 'hu'];
 
 const MONTHS_BY_NAME = new Map<string, number>();
@@ -40,6 +42,9 @@ export function parseDateTime(
   text: string,
   dateOrder?: DateOrder,
 ): DateTimeParts {
+  if (SERIAL_NUMBER_PATTERN.test(text)) {
+    return parseSerialNumber(text);
+  }
   const {dateText, timeGroups} = splitDateTime(text);
   return {
     date: dateText === '' ? undefined : parseDate(dateText, dateOrder),
@@ -62,6 +67,16 @@ export function inferDateOrder(texts: string[]): DateOrder | undefined {
     }
   }
   return orders.size === 1 ? [...orders][0] : undefined;
+}
+
+/** A spreadsheet writes a date cell that has lost its format as a count of days. */
+function parseSerialNumber(text: string): DateTimeParts {
+  const dayCount = Number(text.replace(',', '.'));
+  const minuteOfDay = Math.round(((dayCount % 1) * DAY_MS) / MINUTE_MS);
+  return {
+    date: SPREADSHEET_EPOCH + Math.floor(dayCount) * DAY_MS,
+    timeOfDay: minuteOfDay === 0 ? undefined : minuteOfDay * MINUTE_MS,
+  };
 }
 
 function splitDateTime(text: string): {
@@ -93,9 +108,7 @@ function parseDate(text: string, dateOrder?: DateOrder): number {
     parseMonthNameDate(text);
   if (year === undefined || month === undefined || day === undefined) {
     throw new FieldError(
-      /^[\d.,]+$/.test(text)
-        ? `${quoteValue(text)} is a number. Format the column as dates and save the file again.`
-        : `${quoteValue(text)} is not a full date or a time. Write it like 2027-03-19 20:00.`,
+      `${quoteValue(text)} is not a full date or a time. Write it like 2027-03-19 20:00.`,
     );
   }
   const date = new Date(Date.UTC(year, month - 1, day));
