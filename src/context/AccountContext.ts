@@ -20,10 +20,12 @@ export function useOwnPerson(): Person {
   return {userId: id, displayName, photoUrl};
 }
 
+export function useCities(): City[] {
+  return useRequiredContext(AccountContext, 'AccountContext').cities;
+}
+
 export function useCity(cityId: CityId): City {
-  const city = useRequiredContext(AccountContext, 'AccountContext').cities.find(
-    ({id}) => id === cityId,
-  );
+  const city = useCities().find(({id}) => id === cityId);
   if (city === undefined) {
     throw new Error(`cityId (${cityId}) is missing from GET /cities`);
   }

@@ -1,3 +1,5 @@
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+
 /** The part of a query result that screens need to choose between content, skeleton and error. */
 export interface Loadable<Data> {
   data: Data | undefined;
@@ -13,4 +15,26 @@ export function replaceData<Data>(
   data: Data | undefined,
 ): Loadable<Data> {
   return {data, error, isFetching, isPaused, refetch};
+}
+
+export interface PagedLoadable<Data> extends Loadable<Data> {
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  loadNextPage: () => void;
+}
+
+export function buildPagedLoadable<Data>(
+  query: UseInfiniteQueryResult,
+  data: Data | undefined,
+): PagedLoadable<Data> {
+  return {
+    ...replaceData(query, data),
+    isFetchingNextPage: query.isFetchingNextPage,
+    isFetchNextPageError: query.isFetchNextPageError,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetchingNextPage) {
+        query.fetchNextPage();
+      }
+    },
+  };
 }

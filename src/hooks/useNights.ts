@@ -8,14 +8,12 @@ import {
   mergeNights,
   type NightGroups,
 } from '../services/sync/nightList';
-import {replaceData, type Loadable} from './Loadable';
+import {buildPagedLoadable, type PagedLoadable} from './Loadable';
 import {useNow} from './useNow';
 import {useOperations} from './useOperations';
 import {useStructuralSharing} from './useStructuralSharing';
 
-export function useNights(): Loadable<NightGroups> & {
-  loadNextPage: () => void;
-} {
+export function useNights(): PagedLoadable<NightGroups> {
   const session = useSession();
   const {queryClient, userId} = session;
   const query = useInfiniteQuery(getNightListQuery(session));
@@ -48,11 +46,5 @@ export function useNights(): Loadable<NightGroups> & {
       : undefined,
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
-  return {...replaceData(query, groups), loadNextPage};
+  return buildPagedLoadable(query, groups);
 }

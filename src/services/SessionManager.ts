@@ -43,6 +43,15 @@ export class SessionManager {
     }
   }
 
+  async deleteAccount(): Promise<void> {
+    const session = this.getSession();
+    if (session !== undefined) {
+      await session.api.request('DELETE /me', {});
+      await this.endSession(session, false);
+      await session.deleteLocalData();
+    }
+  }
+
   getSession(): Session | undefined {
     const state = this.state.getValue();
     return state.status === 'signedIn' ? state.session : undefined;
@@ -68,6 +77,7 @@ export class SessionManager {
     session.close();
     await Promise.all([
       this.services.tokenStore.clear(),
+      this.services.notifier.clear(),
       session.deleteCache(),
     ]);
   }

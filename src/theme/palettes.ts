@@ -58,16 +58,17 @@ export const PALETTES = {
   },
 } satisfies Record<string, Palette>;
 
-const AVATAR_COLORS = [
-  '#FFB35C',
-  '#7DB4FF',
-  '#FF8FBF',
-  '#5FDCCB',
-  '#BDA0FF',
-  '#F2DC6B',
-  '#FF9580',
-  '#B5DE7A',
-] as const;
+/** For avatars and map pins, under dark text. */
+export const PASTELS = {
+  orange: '#FFB35C',
+  blue: '#7DB4FF',
+  pink: '#FF8FBF',
+  teal: '#5FDCCB',
+  purple: '#BDA0FF',
+  yellow: '#F2DC6B',
+  coral: '#FF9580',
+  lime: '#B5DE7A',
+};
 
 /** A stable number from an id, so that a record keeps its look on every screen. */
 export function getVariant(id: string): number {
@@ -83,7 +84,6 @@ export function getPalette(id: string): Palette {
 }
 
 export function getAvatarColor(userId: string): string {
-  return (
-    AVATAR_COLORS[getVariant(userId) % AVATAR_COLORS.length] ?? AVATAR_COLORS[0]
-  );
+  const colors = Object.values(PASTELS);
+  return colors[getVariant(userId) % colors.length] ?? PASTELS.orange;
 }

@@ -1,4 +1,4 @@
-import {computeTip, sumAmounts, type Currency} from '@nightjar/domain';
+import {computeTip, LIMITS, sumAmounts, type Currency} from '@nightjar/domain';
 import {parseAmount} from './parseAmount';
 
 /** A row as a receipt prints it: `rowTotal` covers the whole quantity. */
@@ -23,6 +23,8 @@ export interface BillFormValues {
   tip: string;
   /** While set, the tip follows the subtotal and `tip` is ignored. */
   tipPercentage: number | null;
+  /** The total printed on a scanned receipt. */
+  receiptTotal: string;
 }
 
 export interface BillFormTotals {
@@ -56,11 +58,27 @@ export function computeFormTotals(values: BillFormValues): BillFormTotals {
   return {subtotal, discount, tax, tip, total: subtotal - discount + tax + tip};
 }
 
+/** The receipt's total minus the computed one. Null while the receipt's total is missing. */
+export function getReceiptDifference(values: BillFormValues): number | null {
+  const receiptTotal = parseAmount(values.receiptTotal, values.currency);
+  return receiptTotal === null
+    ? null
+    : receiptTotal - computeFormTotals(values).total;
+}
+
+/** Whether the totals differ by more than 1% of the receipt's. */
+export function isMismatch(values: BillFormValues): boolean {
+  const difference = getReceiptDifference(values) ?? 0;
+  return (
+    Math.abs(difference) * 100 > computeFormTotals(values).total + difference
+  );
+}
+
 /** A row total that does not divide by its quantity becomes one item, with the quantity in its name. */
-export function parseFormItems(
-  {items, currency}: BillFormValues,
-  maxNameLength: number,
-): {id: string; name: string; price: number; qty: number}[] {
+export function parseFormItems({
+  items,
+  currency,
+}: BillFormValues): {id: string; name: string; price: number; qty: number}[] {
   return items
     .filter(item => !isBlankItem(item))
     .map(item => {
@@ -71,7 +89,7 @@ export function parseFormItems(
         ? {id: item.itemId, name, price: rowTotal / qty, qty}
         : {
             id: item.itemId,
-            name: `${qty} × ${name}`.slice(0, maxNameLength),
+            name: `${qty} × ${name}`.slice(0, LIMITS.titleLength),
             price: rowTotal,
             qty: 1,
           };

@@ -47,3 +47,17 @@ export function setInclusion<Value>(
     ? removeDuplicates([...values, value])
     : values.filter(other => other !== value);
 }
+
+/** The fields of `current` that differ from `initial`, or null when none do. Values must be JSON. */
+export function getChangedFields<Fields extends object>(
+  initial: Fields,
+  current: Fields,
+): Partial<Fields> | null {
+  const changes: Partial<Fields> = {};
+  for (const name in current) {
+    if (JSON.stringify(current[name]) !== JSON.stringify(initial[name])) {
+      changes[name] = current[name];
+    }
+  }
+  return Object.keys(changes).length > 0 ? changes : null;
+}

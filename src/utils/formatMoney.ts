@@ -42,6 +42,15 @@ export function formatMoney(
     : `${digits}\u00a0${symbol}`;
 }
 
+/** Like `formatMoney`, without decimals that are zero: "£24", "£24.50". */
+export function formatPrice(
+  amount: number,
+  currency: Currency,
+  language: string,
+): string {
+  return formatMoney(amount, currency, language).replace(/[.,]00(?!\d)/, '');
+}
+
 /** The text of an amount field, which `parseAmount` reads back. */
 export function formatAmountInput(
   amount: number,

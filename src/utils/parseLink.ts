@@ -1,9 +1,13 @@
 import {isValidCode, normalizeCode} from '@nightjar/domain';
 
+const NIGHT_SCREENS = ['Chat', 'Rides', 'SettleUp', 'Recap'] as const;
+export type NightScreen = (typeof NIGHT_SCREENS)[number];
+
 export type AppLink =
   | {type: 'signIn'; email: string; code: string}
   | {type: 'invite'; code: string}
-  | {type: 'night'; nightId: string};
+  | {type: 'invites'}
+  | {type: 'night'; nightId: string; screen?: NightScreen; billId?: string};
 
 // React Native's URL class misreads custom schemes, so links are matched explicitly.
 const LINK_PATTERN =
@@ -17,7 +21,18 @@ export function parseLink(url: string): AppLink | null {
     return {type: 'invite', code: normalizeCode(id)};
   }
   if (resource === 'night' && UUID_PATTERN.test(id)) {
-    return {type: 'night', nightId: id};
+    const screen = NIGHT_SCREENS.find(
+      name => name === getQueryValue(query, 'screen'),
+    );
+    return {
+      type: 'night',
+      nightId: id,
+      screen,
+      billId: getQueryValue(query, 'billId') ?? undefined,
+    };
+  }
+  if (resource === 'invites') {
+    return {type: 'invites'};
   }
   const email = getQueryValue(query, 'email');
   const code = getQueryValue(query, 'code');

@@ -19,6 +19,14 @@ export interface PaymentLink {
   url: string;
 }
 
+/** Reads a handle from `name`, `@name` or a pasted link such as `https://paypal.me/name/5`. */
+export function extractPaymentHandle(text: string): string {
+  const linkHandle = text.match(
+    /\.(?:me|com)\/(?:u\/|paypalme\/)?([^/?#\s]+)/i,
+  )?.[1];
+  return (linkHandle ?? text.trim()).replace(/^@/, '');
+}
+
 /** The recipient's links that can take the currency of `money`. */
 export function listPaymentLinks(
   handles: PaymentHandles,

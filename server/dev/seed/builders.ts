@@ -1,19 +1,25 @@
 import {
   CITIES,
   computeSubtotal,
+  MINUTE_MS,
   type CityId,
   type Rsvp,
 } from '@nightjar/domain';
 import {randomUUID} from 'node:crypto';
 import type {WriteContext} from '../../src/context';
+import type {Created} from '../../src/http/schemas';
 import {setClaim} from '../../src/modules/bills/claims';
 import {newBillSchema} from '../../src/modules/bills/schemas';
 import {createBill} from '../../src/modules/bills/service';
 import {joinNight} from '../../src/modules/members/service';
 import {getNight, listMembers} from '../../src/modules/memberships/queries';
+import {sendTextMessage} from '../../src/modules/messages/service';
 import {createNight} from '../../src/modules/nights/service';
 import {recordPayment} from '../../src/modules/payments/service';
 import {loadSettlement} from '../../src/modules/payments/settlement';
+import {createRound} from '../../src/modules/stops/rounds';
+import type {NewStop} from '../../src/modules/stops/schemas';
+import {createStop} from '../../src/modules/stops/service';
 import {dayjs} from '../../src/time';
 import {generateSeedId} from './crew';
 
@@ -32,7 +38,9 @@ interface SeedItem {
   claimants: WriteContext[];
 }
 
-/** 20:00 in `city`, `dayOffset` days from `now`. */
+export const EVENING_HOUR = 20;
+
+/** `EVENING_HOUR` in `city`, `dayOffset` days from `now`. */
 export function getEveningTime(
   now: number,
   dayOffset: number,
@@ -41,7 +49,7 @@ export function getEveningTime(
   const {timeZone} = CITIES[city];
   return dayjs
     .tz(
-      `${dayjs(now).tz(timeZone).add(dayOffset, 'day').format('YYYY-MM-DD')} 20:00`,
+      `${dayjs(now).tz(timeZone).add(dayOffset, 'day').format('YYYY-MM-DD')} ${EVENING_HOUR}:00`,
       timeZone,
     )
     .valueOf();
@@ -60,6 +68,54 @@ export function seedNight(
     answers[rsvp]?.forEach(member => joinNight({...member, now}, id, rsvp));
   }
   return id;
+}
+
+/** The same user, acting `minutes` after the night's start. */
+export function shiftTime(
+  context: WriteContext,
+  nightId: string,
+  minutes: number,
+): WriteContext {
+  return {
+    ...context,
+    now: getNight(context.db, nightId).startsAt + minutes * MINUTE_MS,
+  };
+}
+
+export function seedMessage(
+  sender: WriteContext,
+  nightId: string,
+  minutes: number,
+  body: string,
+): Created {
+  return sendTextMessage(shiftTime(sender, nightId, minutes), {
+    id: randomUUID(),
+    nightId,
+    body,
+  });
+}
+
+/** With `roundAmount`, the author also buys a round there. */
+export function seedStop(
+  author: WriteContext,
+  nightId: string,
+  minutes: number,
+  stop: Omit<NewStop, 'id' | 'at'>,
+  roundAmount?: number,
+): void {
+  const at = shiftTime(author, nightId, minutes).now;
+  const {id} = createStop(author, nightId, {...stop, id: randomUUID(), at});
+  if (roundAmount !== undefined) {
+    createRound(author, id, {
+      id: randomUUID(),
+      buyerId: author.userId,
+      amount: roundAmount,
+      currency: 'GBP',
+      drinks: 5,
+      isOnBill: false,
+      boughtAt: at,
+    });
+  }
 }
 
 export function seedEqualBill(

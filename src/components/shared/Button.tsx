@@ -15,6 +15,7 @@ const VARIANT_TONES = {
   tinted: 'accent',
   danger: 'danger',
   poster: 'poster',
+  inverse: 'inverse',
 } as const satisfies Record<string, Tone>;
 
 export interface Action {

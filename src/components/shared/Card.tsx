@@ -20,16 +20,18 @@ export function Divider(): ReactNode {
 
 /** A card with a hairline between its children. */
 export function ListCard({children}: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <Card>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
+      {rows.map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -1,10 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Loadable} from '../../hooks/Loadable';
+import {ActivityIndicator} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import type {Loadable, PagedLoadable} from '../../hooks/Loadable';
 import {getErrorMessage} from '../../i18n/labels';
 import {PALETTES} from '../../theme/palettes';
+import {sizes} from '../../theme/tokens';
+import {TextButton} from './Button';
 import {EmptyState} from './EmptyState';
 import {ListSkeleton} from './Skeleton';
+import {Column} from './Stack';
 
 interface LoadingStateProps {
   source: Loadable<unknown>;
@@ -53,4 +58,31 @@ export function LoadableContent<Data>({
 }): ReactNode {
   const {data} = props.source;
   return data === undefined ? <LoadingState {...props} /> : children(data);
+}
+
+/** The end of a paged list: a spinner while a page loads, and a retry when it failed. */
+export function NextPageStatus({
+  source,
+}: {
+  source: PagedLoadable<unknown>;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <Column justify="center" style={{minHeight: sizes.touchTarget}}>
+      {source.isFetchingNextPage && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.muted}
+        />
+      )}
+      {source.isFetchNextPageError && !source.isFetchingNextPage && (
+        <TextButton
+          icon="rotateRight"
+          label={t('common.retryMore')}
+          onPress={source.loadNextPage}
+        />
+      )}
+    </Column>
+  );
 }

@@ -40,11 +40,23 @@ export interface RequestParts {
   body?: unknown;
 }
 
+export interface Upload {
+  form: FormData;
+  idempotencyKey: string;
+  /** From 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
 export interface ApiClient {
   /** Rejects with an `ApiError`. */
   request<Name extends Endpoint>(
     endpoint: Name,
     input: EndpointInput<Name>,
     idempotencyKey?: string,
+  ): Promise<EndpointResponse<Name>>;
+  upload<Name extends Endpoint>(
+    endpoint: Name,
+    input: EndpointInput<Name>,
+    upload: Upload,
   ): Promise<EndpointResponse<Name>>;
 }

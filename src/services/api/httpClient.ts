@@ -1,6 +1,6 @@
-import axios, {type AxiosError} from 'axios';
-import {REQUEST_TIMEOUT_MS} from '../../config/network';
-import type {ApiClient, Endpoint, RequestParts} from './ApiClient';
+import axios, {type AxiosError, type AxiosRequestConfig} from 'axios';
+import {REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS} from '../../config/network';
+import type {ApiClient, Endpoint, RequestParts, Upload} from './ApiClient';
 import {ApiError} from './ApiError';
 import type {ErrorBody} from './generated';
 
@@ -35,27 +35,47 @@ export function createHttpClient(
   return {
     async request(
       endpoint: Endpoint,
-      {path = {}, query, body}: RequestParts,
+      parts: RequestParts,
       idempotencyKey?: string,
     ) {
-      const [method, pathTemplate = ''] = endpoint.split(' ');
       const response = await client.request({
-        method,
-        url: fillPathTemplate(pathTemplate, path),
-        params: query,
-        data: body,
+        ...buildRequest(endpoint, parts),
+        data: parts.body,
         headers: {'Idempotency-Key': idempotencyKey},
+      });
+      return response.data;
+    },
+    async upload(
+      endpoint: Endpoint,
+      parts: RequestParts,
+      {form, idempotencyKey, onProgress}: Upload,
+    ) {
+      const response = await client.request({
+        ...buildRequest(endpoint, parts),
+        data: form,
+        headers: {
+          'Idempotency-Key': idempotencyKey,
+          'Content-Type': 'multipart/form-data',
+        },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: event => onProgress(event.progress ?? 0),
       });
       return response.data;
     },
   };
 }
 
-function fillPathTemplate(template: string, parameters: object): string {
-  return Object.entries(parameters).reduce(
-    (url, [name, value]) => url.replace(`{${name}}`, encodeURIComponent(value)),
-    template,
+function buildRequest(
+  endpoint: Endpoint,
+  {path = {}, query}: RequestParts,
+): AxiosRequestConfig {
+  const [method, pathTemplate = ''] = endpoint.split(' ');
+  const url = Object.entries(path).reduce(
+    (template, [name, value]) =>
+      template.replace(`{${name}}`, encodeURIComponent(value)),
+    pathTemplate,
   );
+  return {method, url, params: query};
 }
 
 /** A response without our error body came from a proxy, so it counts as a network failure. */

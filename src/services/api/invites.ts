@@ -1,5 +1,10 @@
 import type {Invite} from './generated';
-import {defineQuery, type Query, type QuerySource} from './queries';
+import {
+  defineQuery,
+  updateCachedData,
+  type Query,
+  type QuerySource,
+} from './queries';
 
 export function getInvitesQuery({api}: QuerySource): Query<Invite[]> {
   return defineQuery(
@@ -8,19 +13,16 @@ export function getInvitesQuery({api}: QuerySource): Query<Invite[]> {
   );
 }
 
-/** Replaces the cached invite with `replacement`, or removes it. A fetch in progress would undo that, so it is cancelled. */
-export async function replaceCachedInvite(
+/** Replaces the cached invite with `replacement`, or removes it. */
+export function replaceCachedInvite(
   source: QuerySource,
   inviteId: string,
   replacement?: Invite,
 ): Promise<void> {
-  const {queryKey} = getInvitesQuery(source);
-  await source.queryClient.cancelQueries({queryKey});
-  source.queryClient.setQueryData(queryKey, (invites = []) => {
+  return updateCachedData(source, getInvitesQuery(source), invites => {
     const otherInvites = invites.filter(invite => invite.id !== inviteId);
     return replacement ? [replacement, ...otherInvites] : otherInvites;
   });
-  source.queryClient.invalidateQueries({queryKey});
 }
 
 export async function redeemInviteCode(

@@ -1,21 +1,13 @@
-import type {
-  InfiniteData,
-  QueryClient,
-  QueryKey,
-  UseInfiniteQueryOptions,
-} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 import type {ApiClient} from './ApiClient';
 import {ignoreFailure} from './ApiError';
 import type {Night, NightPage} from './generated';
-import {defineQuery, type Query, type QuerySource} from './queries';
-
-export type PagedQuery<Page> = UseInfiniteQueryOptions<
-  Page,
-  Error,
-  InfiniteData<Page>,
-  QueryKey,
-  string | undefined
->;
+import {
+  defineQuery,
+  type PagedQuery,
+  type Query,
+  type QuerySource,
+} from './queries';
 
 export function getNightListQuery({api}: QuerySource): PagedQuery<NightPage> {
   return {

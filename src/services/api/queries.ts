@@ -1,4 +1,10 @@
-import type {DataTag, QueryClient, QueryKey} from '@tanstack/react-query';
+import type {
+  DataTag,
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+  UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 import type {Unsubscribe} from '../device/system';
 import type {ApiClient} from './ApiClient';
 
@@ -13,6 +19,14 @@ export interface Query<Data> {
   queryFn: () => Promise<Data>;
 }
 
+export type PagedQuery<Page> = UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  string | undefined
+>;
+
 /** Options for a result that is not worth keeping on the device, such as a search. */
 export const TRANSIENT = {gcTime: 5 * 60_000, meta: {isTransient: true}};
 
@@ -21,6 +35,20 @@ export function defineQuery<Data>(
   queryFn: () => Promise<Data>,
 ): Query<Data> {
   return {queryKey: queryKey as DataTag<QueryKey, Data>, queryFn};
+}
+
+/** Changes cached data after a write. A fetch in progress could undo that, so it is started again. */
+export async function updateCachedData<Data>(
+  {queryClient}: QuerySource,
+  query: Query<Data>,
+  update: (data: Data) => Data,
+): Promise<void> {
+  const queryKey: QueryKey = query.queryKey;
+  await queryClient.cancelQueries({queryKey});
+  queryClient.setQueryData<Data>(queryKey, data =>
+    data === undefined ? undefined : update(data),
+  );
+  queryClient.invalidateQueries({queryKey});
 }
 
 /** Calls `listener` when a query whose key starts with one of `resources` receives data. */

@@ -11,3 +11,10 @@ export function getCrewQuery({api}: QuerySource): Query<Person[]> {
     async () => (await api.request('GET /me/crew', {})).people,
   );
 }
+
+export function getBlockedPeopleQuery({api}: QuerySource): Query<Person[]> {
+  return defineQuery(
+    ['blockedPeople'],
+    async () => (await api.request('GET /me/blocks', {})).people,
+  );
+}

@@ -22,6 +22,7 @@ interface OutboxOptions {
   scope: StorageScope;
   clock: Clock;
   sendOperation: (operation: Operation) => Promise<{revision: number} | void>;
+  onRemove?: (operation: Operation) => void;
 }
 
 type Timers = Map<string, ReturnType<typeof setTimeout>>;
@@ -32,6 +33,7 @@ export class Outbox {
 
   private status: 'paused' | 'running' | 'closed' = 'paused';
   private readonly unsavedIds = new Set<string>();
+  private readonly unsentIds = new Set<string>();
   private readonly sendingIds = new Set<string>();
   private readonly errorsById = new Map<string, unknown[]>();
   private readonly retryTimers: Timers = new Map();
@@ -59,17 +61,20 @@ export class Outbox {
     if (undoPeriodMs !== undefined) {
       this.startTimer(this.undoTimers, operation.id, undoPeriodMs);
     }
+    this.unsentIds.add(operation.id);
     this.store(operation);
     return operation.id;
   }
 
-  /** Withdraws an operation during its undo period. Returns false once that has passed. */
-  undo(operationId: string): boolean {
-    const isUndoable = this.undoTimers.has(operationId);
-    if (isUndoable) {
+  /** Discards an operation that the server refused or cannot have received. Returns false for any other. */
+  withdraw(operationId: string): boolean {
+    const isWithdrawable =
+      this.unsentIds.has(operationId) ||
+      this.findOperation(operationId)?.state.status === 'failed';
+    if (isWithdrawable) {
       this.discard(operationId);
     }
-    return isUndoable;
+    return isWithdrawable;
   }
 
   retry(operationId: string): void {
@@ -176,6 +181,7 @@ export class Outbox {
     this.options.scope
       .removeItem(operation.id)
       .catch(error => console.warn('removing an operation failed', error));
+    this.options.onRemove?.(operation);
   }
 
   private sendNextOperations(): void {
@@ -196,6 +202,7 @@ export class Outbox {
   }
 
   private async send(operation: Operation): Promise<void> {
+    this.unsentIds.delete(operation.id);
     this.sendingIds.add(operation.id);
     try {
       const result = await this.options.sendOperation(operation);

@@ -1,3 +1,4 @@
+import {getCachedChat, getChatQuery} from '../api/messages';
 import {getCachedNight, getNightQuery} from '../api/nights';
 import {subscribeToData, type QuerySource} from '../api/queries';
 import type {Unsubscribe} from '../device/system';
@@ -36,6 +37,9 @@ export function trackAcknowledgements(
     nightId: string,
     revision: number,
   ): Promise<void> {
+    if (changesMessages(operation)) {
+      refreshToRevision(source, getChatQuery(source, nightId), revision);
+    }
     await refreshToRevision(source, getNightQuery(source, nightId), revision);
     if (getCachedNight(source, nightId) === null) {
       outbox.remove(operation);
@@ -45,7 +49,7 @@ export function trackAcknowledgements(
   checkOperations();
   const subscriptions = [
     outbox.operations.subscribe(checkOperations),
-    subscribeToData(source.queryClient, ['night'], checkOperations),
+    subscribeToData(source.queryClient, ['night', 'messages'], checkOperations),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
@@ -61,5 +65,13 @@ function isCached(
     // The user has lost access, unless the null predates their joining.
     return definition.createNight === undefined;
   }
-  return isContainedIn(operation, night?.revision ?? 0);
+  const caches = changesMessages(operation)
+    ? [night, getCachedChat(source, nightId)]
+    : [night];
+  return caches.every(cache => isContainedIn(operation, cache?.revision ?? 0));
+}
+
+function changesMessages({type}: Operation): boolean {
+  const {createMessage, applyToMessages} = operationDefinitions[type];
+  return createMessage !== undefined || applyToMessages !== undefined;
 }

@@ -1,7 +1,11 @@
 import {DAY_MS} from '@nightjar/domain';
-import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
 import {CACHE_FORMAT_VERSION} from '../../config/storage';
+import {trimChat, type Chat} from '../api/messages';
 import type {Unsubscribe} from '../device/system';
 import type {StorageScope} from '../storage/StorageScope';
 
@@ -28,6 +32,7 @@ export async function restoreQueryCache(
   const persister = createQueryPersister({
     buster: String(CACHE_FORMAT_VERSION),
     maxAge: MAX_AGE_MS,
+    serialize: serializeQuery,
     storage: {
       getItem: key => scope.getItem(key),
       entries: () => scope.entries(),
@@ -51,4 +56,13 @@ export async function restoreQueryCache(
         .catch(error => console.warn('persisting a query failed', error));
     }
   });
+}
+
+function serializeQuery(query: PersistedQuery): string {
+  const {queryKey, state} = query;
+  const data =
+    queryKey[0] === 'messages' && state.data
+      ? trimChat(state.data as Chat)
+      : state.data;
+  return JSON.stringify({...query, state: {...state, data}});
 }

@@ -3,6 +3,7 @@ import type {QuerySource} from '../api/queries';
 import type {Clock, DeviceStatus, Unsubscribe} from '../device/system';
 import type {Store} from '../storage/Store';
 import {trackAcknowledgements} from './acknowledgements';
+import {catchUpChats, listenToChatEvents} from './chatSync';
 import type {Connection} from './connection';
 import {catchUpNights, listenToNightEvents} from './nightSync';
 import type {Outbox} from './Outbox';
@@ -31,7 +32,7 @@ export function startSync(
 
   async function catchUp(): Promise<void> {
     try {
-      await catchUpNights(context, clock.now());
+      await catchUpChats(context, await catchUpNights(context, clock.now()));
     } catch {
       scheduleCatchUp();
     }
@@ -76,6 +77,7 @@ export function startSync(
   }
 
   listenToNightEvents(context, connection);
+  listenToChatEvents(context, connection, context.userId);
   const subscriptions = [
     trackAcknowledgements(context, outbox),
     queryClient.getQueryCache().subscribe(event => {

@@ -32,6 +32,7 @@ export const eventSchema = z
     lng: z.number(),
     startsAt: instantSchema,
     endsAt: instantSchema.nullable(),
+    listedUntil: instantSchema,
     priceFrom: z.int().nullable(),
     currency: currencySchema,
     ticketUrl: z

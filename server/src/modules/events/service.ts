@@ -68,6 +68,7 @@ function serializeEvent(event: EventRow): CityEvent {
     ticketUrl,
     startsAt: formatInstant(event.startsAt),
     endsAt: formatNullableInstant(event.endsAt),
+    listedUntil: formatInstant(event.listedUntil),
     imageUrl: getPhotoUrl(event.photoId),
   };
 }

@@ -21,3 +21,13 @@ export function listBlockedPairIds(db: Db, userId: string): Set<string> {
     rows.map(row => (row.blockerId === userId ? row.blockedId : row.blockerId)),
   );
 }
+
+/** Only the users whom `userId` blocked; who blocked `userId` is never disclosed. */
+export function listBlockedIds(db: Db, userId: string): Set<string> {
+  return new Set(
+    selectBlocks(db)
+      .all({userId})
+      .filter(row => row.blockerId === userId)
+      .map(row => row.blockedId),
+  );
+}

@@ -35,7 +35,7 @@ export function listMessages(
     : listMessagesChangedAfter(db, nightId, afterRevision, pageSize + 1);
   const rows = matchingRows.slice(0, pageSize);
   const hasMore = matchingRows.length > pageSize;
-  const lastChange = hasMore && !isHistory ? rows.at(-1) : undefined;
+  const boundaryRow = hasMore ? rows.at(-1) : undefined;
   const blockedIds = listBlockedPairIds(db, userId);
   return {
     messages: serializeVisibleMessages(
@@ -44,7 +44,11 @@ export function listMessages(
       blockedIds,
     ),
     hasMore,
-    revision: (lastChange ?? getNight(db, nightId)).revision,
+    olderCursor: isHistory && boundaryRow ? boundaryRow.sequence : null,
+    revision:
+      !isHistory && boundaryRow
+        ? boundaryRow.revision
+        : getNight(db, nightId).revision,
     // The client never learns sessionId, so it cannot recover the ids from the hash.
     visibilityKey: hashSecret([sessionId, ...[...blockedIds].sort()].join()),
   };

@@ -32,28 +32,23 @@ export const messageQuerySchema = z.object({
     .min(0)
     .optional()
     .meta({description: 'Lists changes, ordered by revision'}),
-  beforeSequence: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .optional()
-    .meta({
-      description: 'Lists older messages; without either parameter, the latest',
-    }),
+  beforeSequence: z.coerce.number().int().min(0).optional().meta({
+    description: 'Lists older messages; without either parameter, the latest',
+  }),
 });
 
 export const messagePageSchema = z
   .object({
     messages: z.array(messageSchema),
     hasMore: z.boolean(),
+    olderCursor: z
+      .int()
+      .nullable()
+      .meta({description: 'The next beforeSequence'}),
     revision: z.int().meta({description: 'The next afterRevision'}),
-  })
-  .extend({
-    visibilityKey: z
-      .string()
-      .meta({
-        description: 'When it changes, cached messages must be loaded again',
-      }),
+    visibilityKey: z.string().meta({
+      description: 'When it changes, cached messages must be loaded again',
+    }),
   })
   .meta({id: 'MessagePage'});
 

@@ -1,6 +1,6 @@
 import type {UserContext, WriteContext} from '../../context';
 import type {UserRow} from '../../db/schema/users';
-import {listBlockedPairIds} from '../memberships/blocks';
+import {listBlockedIds} from '../memberships/blocks';
 import {listUserMemberships} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
 import {deletePhoto, getPhotoUrl, insertPhoto} from '../photos/storage';
@@ -78,7 +78,7 @@ export function replaceProfilePhoto(
 
 /** The people to suggest when inviting. */
 export function listCrew({db, userId}: UserContext): Person[] {
-  const blockedIds = listBlockedPairIds(db, userId);
+  const blockedIds = listBlockedIds(db, userId);
   return listCrewUsers(db, userId)
     .filter(user => user.deletedAt === null && !blockedIds.has(user.id))
     .map(serializePerson);

@@ -14,7 +14,7 @@ import type {
   NewBill,
   Night,
 } from '../../api/generated';
-import type {OperationDefinitions} from './types';
+import type {OperationDefinitions, QueuedPhoto} from './types';
 
 export type BillFields = Required<Omit<NewBill, 'treatingMemberId'>>;
 type BillKey = {nightId: string; billId: string};
@@ -23,6 +23,7 @@ export interface BillPayloads {
   createBill: {nightId: string; bill: BillFields};
   editBill: BillKey & {changes: BillChanges};
   deleteBill: BillKey;
+  attachReceipt: BillKey & {photo: QueuedPhoto};
   setTreat: BillKey & {isTreating: boolean};
   setClaim: BillKey & {itemId: string; userId: string; isClaimed: boolean};
   splitUnclaimed: BillKey & {itemIds: string[]; participantIds: string[]};
@@ -99,6 +100,12 @@ export const billOperations: OperationDefinitions<BillPayloads> = {
       bills: removeById(night.bills, billId),
     }),
     getChangedIds: ({billId}) => [billId],
+  },
+  attachReceipt: {
+    lane: 'photos',
+    send: ({uploadPhoto}, {billId, photo}) =>
+      uploadPhoto('PUT /bills/{billId}/receipt', {path: {billId}}, photo),
+    getReferencedIds: ({billId}) => [billId],
   },
   setTreat: {
     send: ({api}, {billId, isTreating}) =>

@@ -2,9 +2,12 @@ import type {FailureCode} from '../../api/ApiError';
 import {accountOperations, type AccountPayloads} from './account';
 import {billOperations, type BillPayloads} from './bills';
 import {inviteOperations, type InvitePayloads} from './invites';
+import {messageOperations, type MessagePayloads} from './messages';
 import {nightOperations, type NightPayloads} from './nights';
 import {paymentOperations, type PaymentPayloads} from './payments';
+import {stopOperations, type StopPayloads} from './stops';
 import type {OperationDefinitions} from './types';
+import {whereaboutsOperations, type WhereaboutsPayloads} from './whereabouts';
 
 export interface OperationPayloads
   extends
@@ -12,7 +15,10 @@ export interface OperationPayloads
     BillPayloads,
     InvitePayloads,
     NightPayloads,
-    PaymentPayloads {}
+    PaymentPayloads,
+    MessagePayloads,
+    StopPayloads,
+    WhereaboutsPayloads {}
 
 export type OperationType = keyof OperationPayloads;
 
@@ -22,6 +28,9 @@ export const operationDefinitions: OperationDefinitions<OperationPayloads> = {
   ...inviteOperations,
   ...nightOperations,
   ...paymentOperations,
+  ...messageOperations,
+  ...stopOperations,
+  ...whereaboutsOperations,
 };
 
 export type OperationState =

@@ -1,4 +1,10 @@
+import type {
+  Endpoint,
+  EndpointInput,
+  EndpointResponse,
+} from '../../api/ApiClient';
 import type {Night} from '../../api/generated';
+import type {ChatMessage} from '../../api/messages';
 import type {QuerySource} from '../../api/queries';
 import type {Connection} from '../connection';
 
@@ -11,9 +17,20 @@ export interface OperationMetadata {
   tappedAt: string;
 }
 
+/** A file in the `PhotoStore`. It is deleted with the operation whose payload has it as `photo`. */
+export interface QueuedPhoto {
+  fileName: string;
+  aspectRatio: number;
+}
+
 /** `api` sends `operationId` as the idempotency key. */
 export interface SendContext extends QuerySource, OperationMetadata {
   connection: Connection;
+  uploadPhoto<Name extends Endpoint>(
+    endpoint: Name,
+    input: EndpointInput<Name>,
+    photo: QueuedPhoto,
+  ): Promise<EndpointResponse<Name>>;
 }
 
 export interface OperationDefinition<Payload> {
@@ -30,6 +47,15 @@ export interface OperationDefinition<Payload> {
     payload: Payload,
     metadata: OperationMetadata,
   ): Night;
+  /** The message that the operation adds to the chat. */
+  createMessage?(
+    payload: Payload,
+  ): Pick<ChatMessage, 'id' | 'nightId' | 'kind'> & Partial<ChatMessage>;
+  applyToMessages?(
+    messages: ChatMessage[],
+    payload: Payload,
+    metadata: OperationMetadata,
+  ): ChatMessage[];
   /** Records that exist only once this operation is acknowledged. */
   getCreatedIds?(payload: Payload): string[];
   /** Rows that show the clock mark. The operation waits for their creation. */
@@ -37,7 +63,7 @@ export interface OperationDefinition<Payload> {
   /** Other records whose creation the operation waits for. */
   getReferencedIds?(payload: Payload): string[];
   /** Operations of one night and lane are sent in order, one at a time. */
-  lane?: 'photos' | 'home';
+  lane?: 'photos' | 'home' | 'readMarker';
   /** How long the operation can be undone before it is sent. */
   undoPeriodMs?: number;
 }

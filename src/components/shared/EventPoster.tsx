@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {usePhotoUri} from '../../hooks/usePhotoUri';
+import type {CityEvent} from '../../services/api/generated';
+import {getPalette} from '../../theme/palettes';
+import {radii} from '../../theme/tokens';
+import {Poster, type PosterFrame} from './artwork/Poster';
+
+/** The event's image covers its generated poster once it has loaded. */
+export function EventPoster({
+  event,
+  ...frame
+}: PosterFrame & {event: CityEvent}): ReactNode {
+  const uri = usePhotoUri(event.imageUrl);
+  return (
+    <View>
+      <Poster
+        {...frame}
+        scene={event.category}
+        palette={getPalette(event.id)}
+      />
+      {uri !== null && (
+        <Image
+          source={{uri}}
+          resizeMethod="resize"
+          style={[
+            StyleSheet.absoluteFill,
+            {borderRadius: frame.radius && radii[frame.radius]},
+          ]}
+        />
+      )}
+    </View>
+  );
+}
