@@ -33,7 +33,7 @@ export function InviteCard({invite}: {invite: Invite}): ReactNode {
 
   function declineInvite(): void {
     const operationId = outbox.enqueue('declineInvite', {inviteId: invite.id});
-    showUndoToast(t('invites.declined'), () => outbox.undo(operationId));
+    showUndoToast(t('invites.declined'), () => outbox.withdraw(operationId));
   }
 
   return (

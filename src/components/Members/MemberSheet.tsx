@@ -13,6 +13,7 @@ import {
   useSheet,
 } from '../shared';
 import {MemberStatusPill} from './MemberStatusPill';
+import {SafetyActions} from './SafetyActions';
 
 /** Another member's card. */
 export function MemberSheet({
@@ -52,6 +53,7 @@ export function MemberSheet({
         <Pill tone="muted" label={t(`rsvp.${member.rsvp}`)} />
         <MemberStatusPill member={member} cityId={night.city} />
       </Row>
+      <SafetyActions person={member} />
       <ListCard>
         {night.hostId === userId && (
           <ListRow

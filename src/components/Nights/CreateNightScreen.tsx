@@ -1,4 +1,4 @@
-import {LIMITS} from '@nightjar/domain';
+import {LIMITS, type CityId} from '@nightjar/domain';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -30,6 +30,7 @@ import {
   useFormExit,
   useSheet,
 } from '../shared';
+import {FirstStopRow, getInitialFirstStop} from './FirstStopRow';
 import {StartTimeCard} from './StartTimeCard';
 import {isStartTooEarly, useStartTime} from './useStartTime';
 import {WindowTiles} from './WindowTiles';
@@ -47,6 +48,9 @@ export function CreateNightScreen({
 
   const [city, setCity] = useState(prefill.city ?? homeCity);
   const [inviteeIds, setInviteeIds] = useState(prefill.inviteeIds ?? []);
+  const [firstStop, setFirstStop] = useState(() =>
+    getInitialFirstStop(prefill),
+  );
   const startTime = useStartTime(city, prefill.start ?? 'tonight');
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {title: prefill.title ?? ''},
@@ -57,12 +61,20 @@ export function CreateNightScreen({
   );
   const isTooEarly = isStartTooEarly(startTime.getStartsAt(), useNow());
 
+  function changeCity(cityId: CityId): void {
+    if (cityId !== city) {
+      setCity(cityId);
+      setFirstStop(null);
+    }
+  }
+
   function saveNight(isInviting: boolean): void {
     handleSubmit(({title}) =>
       exitForm(() => {
         const nightId = createNight({
           city,
           inviteeIds,
+          firstStop,
           title: title.trim(),
           window: startTime.window,
           startsAt: startTime.getStartsAt(),
@@ -123,10 +135,15 @@ export function CreateNightScreen({
                   <CitySheet
                     title={t('common.city')}
                     value={city}
-                    onSelect={setCity}
+                    onSelect={changeCity}
                   />,
                 )
               }
+            />
+            <FirstStopRow
+              cityId={city}
+              value={firstStop}
+              onChange={setFirstStop}
             />
           </ListCard>
         </Section>

@@ -1,13 +1,17 @@
-import {isNightOver} from '@nightjar/domain';
+import {DAY_MS, isNightOver} from '@nightjar/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../context/SessionContext';
 import type {NightView} from '../../hooks/useNight';
+import {useNow} from '../../hooks/useNow';
+import {useParticipants} from '../../hooks/useParticipants';
 import {joinDetails} from '../../i18n/labels';
 import {RSVP_ROW_ID} from '../../services/sync/operations/nights';
 import {findMember} from '../../utils/nights';
-import {Column, ListCard, Text} from '../shared';
+import {MemberStatusPill} from '../Members/MemberStatusPill';
+import {useWhereabouts} from '../Members/useWhereabouts';
+import {Avatar, Column, ListCard, Row, Text, TextButton} from '../shared';
 import {RsvpBar} from './RsvpBar';
 import {RsvpButtons} from './RsvpButtons';
 
@@ -17,6 +21,14 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
   const {outbox, userId} = useSession();
   const nightId = night.id;
   const isOver = isNightOver(night.state);
+  const {getSubject} = useParticipants(night);
+  const {lateAction, homeAction} = useWhereabouts(night);
+  const isNearStart =
+    Math.abs(Date.parse(night.startedAt ?? night.startsAt) - useNow()) < DAY_MS;
+  const statusAction = isNearStart ? (lateAction ?? homeAction) : null;
+  const lateMembers = isOver
+    ? []
+    : night.members.filter(member => member.lateMinutes !== null);
   const unansweredCount = night.members.filter(
     member => member.rsvp === 'none',
   ).length;
@@ -46,6 +58,16 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
           />
         )}
       </Column>
+      {lateMembers.map(member => (
+        <Row key={member.userId} gap="sm" padding="md">
+          <Avatar person={member} size={24} />
+          <Text variant="label" grow>
+            {t('late.onTheWay', getSubject(member.userId))}
+          </Text>
+          <MemberStatusPill member={member} cityId={night.city} />
+        </Row>
+      ))}
+      {statusAction && <TextButton {...statusAction} />}
     </ListCard>
   );
 }

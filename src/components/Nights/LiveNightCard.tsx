@@ -3,32 +3,38 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ColorSchemeContext} from '../../context/ThemeContext';
+import {useNow} from '../../hooks/useNow';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {getNightTitle} from '../../i18n/labels';
 import type {ListedNight} from '../../services/sync/nightList';
 import {getPalette} from '../../theme/palettes';
 import {radii, spacing} from '../../theme/tokens';
 import {listGoingMembers} from '../../utils/nights';
+import {findCurrentStop} from '../../utils/stops';
+import {BalancePills} from '../Members/BalancePills';
 import {
   AvatarStack,
   Column,
   LivePill,
   NightPoster,
   PendingPill,
+  Pill,
   Row,
   Text,
   Touchable,
 } from '../shared';
-import {BalancePills} from './BalancePills';
 
 export function LiveNightCard({night}: {night: ListedNight}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatLabelledTime} = useTimeFormat(night.city);
   const {shadow} = getPalette(night.id);
-  const subtitle = t('nights.since', {
-    time: formatLabelledTime(night.startedAt ?? night.startsAt),
-  });
+  const currentStop = findCurrentStop(night, useNow());
+  const subtitle = currentStop
+    ? t('nights.nowAt', {name: currentStop.placeName})
+    : t('nights.since', {
+        time: formatLabelledTime(night.startedAt ?? night.startsAt),
+      });
 
   return (
     <ColorSchemeContext value="dark">
@@ -57,6 +63,13 @@ export function LiveNightCard({night}: {night: ListedNight}): ReactNode {
         </Column>
         <Row justify="space-between" style={styles.overlay}>
           <LivePill />
+          {night.unreadCount > 0 && (
+            <Pill
+              tone="scrim"
+              icon="comment"
+              label={t('chat.unreadCount', {count: night.unreadCount})}
+            />
+          )}
         </Row>
       </Touchable>
     </ColorSchemeContext>

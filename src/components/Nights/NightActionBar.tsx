@@ -27,9 +27,20 @@ export function NightActionBar({
       <Row gap="sm" wrap>
         <Row justify="space-around" style={styles.shortcuts}>
           <Shortcut
+            icon="comment"
+            label={t('chat.title')}
+            count={night.unreadCount}
+            onPress={() => navigation.navigate('Chat', params)}
+          />
+          <Shortcut
             icon="receipt"
             label={t('bills.shortcut')}
             onPress={() => navigation.navigate('Bills', params)}
+          />
+          <Shortcut
+            icon="taxi"
+            label={t('rides.shortcut')}
+            onPress={() => navigation.navigate('Rides', params)}
           />
         </Row>
         {children}

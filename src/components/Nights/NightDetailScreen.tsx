@@ -8,7 +8,6 @@ import {getPalette} from '../../theme/palettes';
 import {spacing} from '../../theme/tokens';
 import {InviteSheet} from '../Invites/InviteSheet';
 import {
-  Button,
   Column,
   HeroScreen,
   IconButton,
@@ -16,10 +15,13 @@ import {
   SyncBanner,
   useSheet,
 } from '../shared';
+import {StopTimeline} from '../Stops/StopTimeline';
 import {CrewCard} from './CrewCard';
+import {MainNightAction} from './MainNightAction';
 import {NightActionBar} from './NightActionBar';
 import {NightHero} from './NightHero';
 import {NightMenuSheet} from './NightMenuSheet';
+import {NotificationPrompt} from './NotificationPrompt';
 
 export function NightDetailScreen({
   route,
@@ -70,14 +72,7 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       }
       footer={
         <NightActionBar night={night}>
-          {night.state === 'planning' && (
-            <Button
-              grow
-              icon="userPlus"
-              label={t('invites.inviteCrew')}
-              onPress={openInviteSheet}
-            />
-          )}
+          <MainNightAction night={night} onInvite={openInviteSheet} />
         </NightActionBar>
       }>
       <NightHero night={night} />
@@ -85,6 +80,12 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       <Column hasGutter style={{marginTop: spacing.md}}>
         <CrewCard night={night} />
       </Column>
+      <StopTimeline night={night} />
+      {!isNightOver(night.state) && (
+        <Column padding="lg">
+          <NotificationPrompt />
+        </Column>
+      )}
     </HeroScreen>
   );
 }

@@ -3,9 +3,10 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type RefreshControlProps} from 'react-native';
+import type {PagedLoadable} from '../../hooks/Loadable';
 import type {ListedNight, NightGroups} from '../../services/sync/nightList';
-import {sizes, spacing} from '../../theme/tokens';
-import {Section} from '../shared';
+import {sizes} from '../../theme/tokens';
+import {NextPageStatus, Section} from '../shared';
 import {NightRow} from './NightRow';
 
 const GROUP_NAMES = ['upcoming', 'former', 'past'] as const;
@@ -20,14 +21,14 @@ interface NightListProps {
   groups: NightGroups;
   header: ReactElement;
   refreshControl: ReactElement<RefreshControlProps>;
-  onEndReached: () => void;
+  source: PagedLoadable<unknown>;
 }
 
 export function NightList({
   groups,
   header,
   refreshControl,
-  onEndReached,
+  source,
 }: NightListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -65,12 +66,13 @@ export function NightList({
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onEndReached={source.loadNextPage}
+      ListFooterComponent={<NextPageStatus source={source} />}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: sizes.fab + spacing.xxl},
+  content: {paddingBottom: sizes.fab},
 });

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import {getNightTitle} from '../../i18n/labels';
 import type {Night} from '../../services/api/generated';
+import {buildCalendarFile} from '../../utils/calendar';
 import {
   ConfirmSheet,
   ListCard,
@@ -17,6 +19,7 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {openSheet} = useSheet();
+  const {shareSheet} = useServices();
   const {outbox, userId} = useSession();
   const nightId = night.id;
   const isHost = night.hostId === userId;
@@ -36,6 +39,14 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
     );
   }
 
+  function shareCalendarFile(): void {
+    shareSheet.shareFile({
+      name: 'night.ics',
+      mimeType: 'text/calendar',
+      content: buildCalendarFile(night, getNightTitle(t, night)),
+    });
+  }
+
   function leaveNight(): void {
     navigation.navigate('Tabs', {screen: 'Nights'}, {pop: true});
     outbox.enqueue('removeMember', {nightId, userId});
@@ -49,6 +60,13 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
           title={t('members.seeAll')}
           onPress={() => navigation.navigate('Crew', {nightId})}
         />
+        {isPlanning && (
+          <SheetAction
+            icon="calendarPlus"
+            title={t('nightMenu.addToCalendar')}
+            onPress={shareCalendarFile}
+          />
+        )}
         {isHost && (
           <SheetAction
             icon="pen"

@@ -7,6 +7,7 @@ import {getNightTitle, joinDetails} from '../../i18n/labels';
 import type {ListedNight} from '../../services/sync/nightList';
 import {spacing} from '../../theme/tokens';
 import {listGoingMembers} from '../../utils/nights';
+import {BalancePills} from '../Members/BalancePills';
 import {
   Column,
   NightPoster,
@@ -15,7 +16,6 @@ import {
   Text,
   Touchable,
 } from '../shared';
-import {BalancePills} from './BalancePills';
 
 interface NightRowProps {
   night: ListedNight;
@@ -54,12 +54,21 @@ export function NightRow({night, isFormer, onPress}: NightRowProps): ReactNode {
         </Column>
         <BalancePills transfers={night.transfers} />
       </Column>
-      {night.isPending ? (
-        <PendingPill />
-      ) : (
-        night.state === 'planning' &&
-        countdown !== null && <Pill isLarge icon="clock" label={countdown} />
-      )}
+      <Column gap="xs" align="flex-end">
+        {night.unreadCount > 0 && (
+          <Pill
+            tone="solid"
+            icon="comment"
+            label={t('chat.unreadCount', {count: night.unreadCount})}
+          />
+        )}
+        {night.isPending ? (
+          <PendingPill />
+        ) : (
+          night.state === 'planning' &&
+          countdown !== null && <Pill isLarge icon="clock" label={countdown} />
+        )}
+      </Column>
     </Touchable>
   );
 }

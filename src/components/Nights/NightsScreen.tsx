@@ -58,7 +58,7 @@ export function NightsScreen(): ReactNode {
           <NightList
             groups={groups}
             refreshControl={refreshControl}
-            onEndReached={nights.loadNextPage}
+            source={nights}
             header={
               <Column hasGutter gap="md">
                 {invites.slice(0, VISIBLE_INVITE_COUNT).map(invite => (
