@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import {getNightTitle} from '../../i18n/labels';
 import type {ScreenProps, StackParamList} from '../../navigation/types';
@@ -42,6 +43,7 @@ function BillEditor({
   params: StackParamList['BillEditor'];
 }): ReactNode {
   const {t, i18n} = useTranslation();
+  const {clock} = useServices();
   const {userId} = useSession();
   const [bill] = useState(() =>
     'billId' in params
@@ -53,7 +55,7 @@ function BillEditor({
   const [defaultValues] = useState(() =>
     bill
       ? buildStoredBillValues(bill, i18n.language)
-      : buildNewBillValues(night, userId, hasItems),
+      : buildNewBillValues(night, userId, hasItems, clock.now()),
   );
   const form = useForm({defaultValues});
   const saveBill = useSaveBill(form, {
@@ -84,14 +86,14 @@ function BillEditor({
               <TextButton
                 color="muted"
                 label={t('billEditor.saveDraft')}
-                onPress={() => saveBill('draft')}
+                onPress={form.handleSubmit(values => saveBill(values, 'draft'))}
               />
             </Column>
           )}
         </ScrollBody>
         <EditorFooter
           label={t('billEditor.save')}
-          onPress={() => saveBill('open')}
+          onPress={form.handleSubmit(values => saveBill(values))}
         />
       </Screen>
     </FormProvider>

@@ -22,6 +22,7 @@ import {BillFooter} from './BillFooter';
 import {canEditBill, getBillTitle} from './billHelpers';
 import {BillItems} from './BillItems';
 import {BillShares} from './BillShares';
+import {ReceiptPhotoRow} from './ReceiptPhotoRow';
 import {SplitModeControls} from './SplitModeControls';
 
 export function BillScreen({route}: ScreenProps<'Bill'>): ReactNode {
@@ -98,6 +99,9 @@ function BillDetail({
         </Column>
         {bill.mode === 'itemised' && <BillItems night={night} bill={bill} />}
         <BillShares night={night} bill={bill} />
+        {bill.receiptPhotoUrl !== null && (
+          <ReceiptPhotoRow url={bill.receiptPhotoUrl} />
+        )}
       </ScrollBody>
       <BillFooter bill={bill} />
     </Screen>

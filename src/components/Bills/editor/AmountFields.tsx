@@ -12,10 +12,20 @@ import {useFormTotals} from './useBillForm';
 interface AmountFieldsProps {
   cityId: CityId;
   hasItems: boolean;
+  hasReceiptTotal?: boolean;
 }
 
-export function AmountFields({cityId, hasItems}: AmountFieldsProps): ReactNode {
+export function AmountFields({
+  cityId,
+  hasItems,
+  hasReceiptTotal,
+}: AmountFieldsProps): ReactNode {
   const {t} = useTranslation();
+
+  const validateRequiredAmount = (
+    text: string,
+    {currency}: BillFormValues,
+  ): string | undefined => validateAmount(t, text, currency);
 
   function validateDiscount(
     text: string,
@@ -46,12 +56,21 @@ export function AmountFields({cityId, hasItems}: AmountFieldsProps): ReactNode {
           name="amount"
           variant="title2"
           label={t('billEditor.amount')}
-          validate={(text, {currency}) => validateAmount(t, text, currency)}
+          validate={validateRequiredAmount}
         />
       )}
       <TipFields cityId={cityId} />
       <DashedRule />
-      <TotalRow />
+      {hasReceiptTotal ? (
+        <AmountRow
+          name="receiptTotal"
+          variant="title2"
+          label={t('scan.receiptTotal')}
+          validate={validateRequiredAmount}
+        />
+      ) : (
+        <TotalRow />
+      )}
     </ReceiptPaper>
   );
 }

@@ -20,7 +20,7 @@ interface AmountRowProps extends Omit<
   FormFieldProps<BillFormValues>,
   'control' | 'name'
 > {
-  name: 'amount' | 'discount' | 'tax' | 'tip';
+  name: 'amount' | 'discount' | 'tax' | 'tip' | 'receiptTotal';
 }
 
 export function AmountRow({

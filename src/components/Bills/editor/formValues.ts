@@ -4,6 +4,7 @@ import type {Bill, Night} from '../../../services/api/generated';
 import type {BillFormValues, ItemFormValues} from '../../../utils/billForm';
 import {formatAmountInput} from '../../../utils/formatMoney';
 import {getUserIds, listGoingMembers} from '../../../utils/nights';
+import {findCurrentStop} from '../../../utils/stops';
 
 interface Amounts {
   items: (PricedItem & {id?: string; name: string})[];
@@ -20,9 +21,11 @@ export function buildNewBillValues(
   night: Night,
   payerId: string,
   hasItems: boolean,
+  now: number,
 ): BillFormValues {
   return {
-    title: '',
+    title: findCurrentStop(night, now)?.placeName ?? '',
+    receiptTotal: '',
     payerId,
     currency: CITIES[night.city].currency,
     participantIds: getUserIds(listGoingMembers(night)),
@@ -46,6 +49,7 @@ export function buildStoredBillValues(
     currency,
     participantIds,
     ...formatAmounts(bill, currency, language),
+    receiptTotal: '',
     amount:
       bill.items.length > 0
         ? ''

@@ -1,35 +1,53 @@
-import {LIMITS} from '@nightjar/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 import {useSession} from '../../../context/SessionContext';
 import {validateAmountLimit} from '../../../i18n/validation';
+import type {PickedPhoto} from '../../../services/device/photos';
+import type {BillFields} from '../../../services/sync/operations/bills';
 import {
   computeFormTotals,
   parseFormItems,
   type BillFormValues,
 } from '../../../utils/billForm';
-import {useFormExit} from '../../shared';
+import {useFormExit, useQueuePhoto, useToast} from '../../shared';
 
 interface SaveOptions {
   nightId: string;
   /** The bill being edited; omit it to create one. */
   billId?: string;
+  receiptPhoto?: PickedPhoto;
   hasUnsavedEdits: boolean;
 }
 
-/** Returns the function that validates the form, queues the bill and leaves the editor. */
+/** Returns the function that checks the total, queues the bill and leaves the editor. */
 export function useSaveBill(
   form: UseFormReturn<BillFormValues>,
-  {nightId, billId, hasUnsavedEdits}: SaveOptions,
-): (state: 'draft' | 'open') => void {
+  {nightId, billId, receiptPhoto, hasUnsavedEdits}: SaveOptions,
+): (values: BillFormValues, state?: 'draft' | 'open') => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {outbox} = useSession();
+  const queuePhoto = useQueuePhoto();
+  const showToast = useToast();
   const exitForm = useFormExit(hasUnsavedEdits);
 
-  function saveValues(values: BillFormValues, state: 'draft' | 'open'): void {
+  function createBill(bill: BillFields): void {
+    outbox.enqueue('createBill', {nightId, bill});
+    navigation.dispatch(
+      StackActions.replace('Bill', {nightId, billId: bill.id}),
+    );
+    if (receiptPhoto) {
+      queuePhoto(receiptPhoto).then(
+        photo =>
+          outbox.enqueue('attachReceipt', {nightId, billId: bill.id, photo}),
+        () => showToast(t('scan.photoNotSaved')),
+      );
+    }
+  }
+
+  return (values, state = 'open') => {
     const {payerId, currency, participantIds} = values;
     const {subtotal, ...amounts} = computeFormTotals(values);
     const message =
@@ -41,7 +59,7 @@ export function useSaveBill(
       return;
     }
 
-    const items = parseFormItems(values, LIMITS.titleLength);
+    const items = parseFormItems(values);
     const fields = {
       ...amounts,
       payerId,
@@ -52,25 +70,16 @@ export function useSaveBill(
     };
     exitForm(() => {
       if (billId === undefined) {
-        const id = generateUuid();
-        outbox.enqueue('createBill', {
-          nightId,
-          bill: {
-            ...fields,
-            id,
-            state,
-            mode: items.length > 0 ? 'itemised' : 'equal',
-          },
+        createBill({
+          ...fields,
+          id: generateUuid(),
+          state,
+          mode: items.length > 0 ? 'itemised' : 'equal',
         });
-        navigation.dispatch(
-          StackActions.replace('Bill', {nightId, billId: id}),
-        );
       } else {
         outbox.enqueue('editBill', {nightId, billId, changes: fields});
         navigation.goBack();
       }
     });
-  }
-
-  return state => form.handleSubmit(values => saveValues(values, state))();
+  };
 }
