@@ -5,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {useContext, useMemo, type ReactNode} from 'react';
+import {LegalScreen} from '../components/Profile/LegalScreen';
 import {AccountSetupScreen} from '../components/SignIn/AccountSetupScreen';
 import {CodeScreen} from '../components/SignIn/CodeScreen';
 import {SignInScreen} from '../components/SignIn/SignInScreen';
@@ -39,6 +40,7 @@ function SignInNavigator(): ReactNode {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import {sumAmounts} from '@nightjar/domain';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
@@ -5,6 +6,8 @@ import {
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {DiscoverScreen} from '../components/Discover/DiscoverScreen';
+import {MapScreen} from '../components/Map/MapScreen';
 import {NightsScreen} from '../components/Nights/NightsScreen';
 import {ProfileScreen} from '../components/Profile/ProfileScreen';
 import {
@@ -14,8 +17,10 @@ import {
   Touchable,
   type IconName,
 } from '../components/shared';
+import {StatsScreen} from '../components/Stats/StatsScreen';
 import {createThemedStyles} from '../context/ThemeContext';
 import {useInvites} from '../hooks/useInvites';
+import {useNights} from '../hooks/useNights';
 import {radii, spacing} from '../theme/tokens';
 import type {TabParamList} from './types';
 
@@ -26,7 +31,10 @@ const TABS: {
   icon: IconName;
   component: ComponentType;
 }[] = [
+  {name: 'Discover', icon: 'compass', component: DiscoverScreen},
+  {name: 'Map', icon: 'mapLocationDot', component: MapScreen},
   {name: 'Nights', icon: 'moon', component: NightsScreen},
+  {name: 'Stats', icon: 'chartSimple', component: StatsScreen},
   {name: 'Profile', icon: 'user', component: ProfileScreen},
 ];
 
@@ -44,10 +52,19 @@ export function TabNavigator(): ReactNode {
   );
 }
 
+function useNightsBadgeCount(): number {
+  const inviteCount = useInvites().data?.length ?? 0;
+  const {live = [], upcoming = [], past = []} = useNights().data ?? {};
+  return (
+    inviteCount +
+    sumAmounts([...live, ...upcoming, ...past].map(night => night.unreadCount))
+  );
+}
+
 function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const nightsBadgeCount = useInvites().data?.length ?? 0;
+  const nightsBadgeCount = useNightsBadgeCount();
 
   return (
     <View

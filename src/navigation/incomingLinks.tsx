@@ -17,22 +17,25 @@ const LinkContext = createContext<Store<AppLink | null> | null>(null);
 
 /** Holds an opened link until a navigator that can show it is mounted. */
 export function IncomingLinkProvider({children}: PropsWithChildren): ReactNode {
-  const {links} = useServices();
+  const {links, notifier} = useServices();
   const [, updatePreferences] = usePreferences();
   const [store] = useState(() => new Store<AppLink | null>(null));
 
-  useEffect(
-    () =>
-      links.subscribe(url => {
-        const link = parseLink(url);
-        if (link?.type === 'invite') {
-          updatePreferences({pendingInviteCode: link.code});
-        } else {
-          store.setValue(link);
-        }
-      }),
-    [links, store, updatePreferences],
-  );
+  useEffect(() => {
+    function handleUrl(url: string): void {
+      const link = parseLink(url);
+      if (link?.type === 'invite') {
+        updatePreferences({pendingInviteCode: link.code});
+      } else {
+        store.setValue(link);
+      }
+    }
+    const subscriptions = [
+      links.subscribe(handleUrl),
+      notifier.subscribeToTaps(handleUrl),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [links, notifier, store, updatePreferences]);
 
   return <LinkContext value={store}>{children}</LinkContext>;
 }
@@ -61,8 +64,16 @@ export function useSignedInLinks(): void {
 
   useEffect(() => {
     store.setValue(null);
-    if (link?.type === 'night') {
-      navigation.navigate('NightDetail', {nightId: link.nightId});
+    if (link?.type === 'invites') {
+      navigation.navigate('InviteInbox');
+    } else if (link?.type === 'night') {
+      const {nightId, screen, billId} = link;
+      navigation.navigate('NightDetail', {nightId}, {pop: true});
+      if (billId !== undefined) {
+        navigation.navigate('Bill', {nightId, billId});
+      } else if (screen !== undefined) {
+        navigation.navigate(screen, {nightId});
+      }
     }
   }, [link, navigation, store]);
 

@@ -13,6 +13,7 @@ import {
   type IconName,
   type Option,
 } from '../shared';
+import {MAPS_APP_OPTIONS} from '../Venues/useDirections';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -64,6 +65,13 @@ export function PreferenceRows(): ReactNode {
         options={languageOptions}
         value={preferences.language}
         onSelect={language => updatePreferences({language})}
+      />
+      <OptionRow
+        icon="diamondTurnRight"
+        title={t('profile.mapsApp')}
+        options={MAPS_APP_OPTIONS}
+        value={preferences.mapsApp}
+        onSelect={mapsApp => updatePreferences({mapsApp})}
       />
     </ListCard>
   );

@@ -11,10 +11,13 @@ import {
   Column,
   FieldError,
   FormField,
+  Row,
   Screen,
   ScrollBody,
   Text,
+  TextButton,
 } from '../shared';
+import {AppleSignInButton} from './AppleSignInButton';
 import {BrandHeader} from './BrandHeader';
 import {SignInArtwork} from './SignInArtwork';
 
@@ -74,10 +77,32 @@ export function SignInScreen({
               isLoading={magicLink.isPending}
               onPress={sendLink}
             />
+            <AppleSignInButton birthDate={birthDate} />
           </Column>
-          <Text variant="footnote" color="muted" align="center">
-            {t('signIn.promise')}
-          </Text>
+          <Column>
+            <Text variant="footnote" color="muted" align="center">
+              {t('signIn.promise')}
+            </Text>
+            <Text variant="footnote" color="muted" align="center">
+              {t('signIn.consent')}
+            </Text>
+            <Row gap="xl" justify="center">
+              <TextButton
+                color="text"
+                label={t('legal.terms')}
+                onPress={() =>
+                  navigation.navigate('Legal', {documentId: 'terms'})
+                }
+              />
+              <TextButton
+                color="text"
+                label={t('legal.privacy')}
+                onPress={() =>
+                  navigation.navigate('Legal', {documentId: 'privacy'})
+                }
+              />
+            </Row>
+          </Column>
         </Column>
       </ScrollBody>
     </Screen>
