@@ -28,6 +28,23 @@
       textarea {
         field-sizing: content;
       }
+      .notification {
+        position: fixed;
+        z-index: 10000;
+        top: 8px;
+        left: 8px;
+        right: 8px;
+        padding: 12px 16px;
+        border: 0;
+        border-radius: 20px;
+        background: #3a3a3c;
+        color: white;
+        font:
+          14px/20px system-ui,
+          sans-serif;
+        text-align: left;
+        white-space: pre-line;
+      }
     </style>
   </head>
   <body>

@@ -4,7 +4,17 @@ import {enableScreens} from 'react-native-screens';
 import App from '../App';
 import {createBackend} from '../src/services/backend';
 import type {Services} from '../src/services/Services';
+import {createFakeReceiptReader} from '../test/fakeReceiptReader';
 import {API_URL} from './apiUrl';
+import {readDeviceSettings} from './deviceSettings';
+import {MapView} from './standIns/MapView';
+import {notifier} from './standIns/notifier';
+import {
+  appleAuthenticator,
+  locationProvider,
+  permissions,
+} from './standIns/permissions';
+import {photoPicker, photoStore} from './standIns/photos';
 import {
   clipboard,
   deviceLocale,
@@ -13,7 +23,12 @@ import {
   shareSheet,
   tokenStore,
 } from './standIns/system';
-import {DateTimeInput, Gradient} from './standIns/views';
+import {
+  DateTimeInput,
+  EmojiKeyboard,
+  Gradient,
+  WebView,
+} from './standIns/views';
 
 const services: Services = {
   backend: createBackend(API_URL),
@@ -25,7 +40,14 @@ const services: Services = {
   links,
   shareSheet,
   tokenStore,
-  views: {DateTimeInput, Gradient},
+  appleAuthenticator,
+  locationProvider,
+  notifier,
+  permissions,
+  photoPicker,
+  photoStore,
+  receiptReader: createFakeReceiptReader(readDeviceSettings().receipt),
+  views: {DateTimeInput, EmojiKeyboard, Gradient, MapView, WebView},
 };
 
 enableScreens();

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {createRoot} from 'react-dom/client';
 import type {SignIn} from '../src/services/api/generated';
 import {API_URL} from './apiUrl';
+import {readDeviceSettings, updateDeviceSettings} from './deviceSettings';
 import {tokenStore} from './standIns/system';
 
 interface Login {
@@ -9,6 +10,7 @@ interface Login {
   email: string;
 }
 
+const PERMISSION_NAMES = ['location', 'camera', 'notifications'] as const;
 const SERVER_POLL_INTERVAL_MS = 1000;
 
 /** Polls until the dev server, which starts alongside this page, answers. */
@@ -42,6 +44,11 @@ function PreviewPage(): ReactNode {
     frame.current?.contentWindow?.location.reload();
   }
 
+  function setPermissionBlocked(name: string, isBlocked: boolean): void {
+    updateDeviceSettings({[name]: isBlocked ? 'blocked' : 'denied'});
+    frame.current?.contentWindow?.location.reload();
+  }
+
   return (
     <>
       <iframe
@@ -62,6 +69,19 @@ function PreviewPage(): ReactNode {
           <button key={email} onClick={() => signIn(email)}>
             {name}
           </button>
+        ))}
+        <h2>Block a permission</h2>
+        {PERMISSION_NAMES.map(name => (
+          <label key={name}>
+            <input
+              type="checkbox"
+              defaultChecked={readDeviceSettings()[name] === 'blocked'}
+              onChange={event =>
+                setPermissionBlocked(name, event.target.checked)
+              }
+            />{' '}
+            {name}
+          </label>
         ))}
         <h2>Open a link in the app</h2>
         <input

@@ -39,6 +39,9 @@ export class FakeApiClient implements ApiClient {
     return this.calls.filter(call => call.endpoint === endpoint);
   }
 
+  upload = (endpoint, input, {idempotencyKey, onProgress}) =>
+    this.request(endpoint, {...input, onProgress}, idempotencyKey);
+
   request = async (endpoint, input, idempotencyKey?) => {
     this.calls.push({endpoint, idempotencyKey, ...input});
     const handler = this.handlers.get(endpoint);

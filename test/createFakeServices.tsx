@@ -2,7 +2,16 @@ import {TextInput, View} from 'react-native';
 import {FakeApiClient} from './FakeApiClient';
 import {FakeConnection} from './FakeConnection';
 import {FakeDeviceStatus} from './FakeDeviceStatus';
-import {ALL_CITIES, BEN, CREDENTIALS, NOW, USER} from './fixtures';
+import {createFakeReceiptReader} from './fakeReceiptReader';
+import {
+  ALL_CITIES,
+  BEN,
+  CREDENTIALS,
+  NOW,
+  USER,
+  VENUE,
+  buildMessagePage,
+} from './fixtures';
 import {MemoryStorage} from './MemoryStorage';
 
 function DateTimeInput({label, value, onChange}) {
@@ -15,6 +24,10 @@ function createApi(night) {
   api.setResponse('GET /cities', {cities: ALL_CITIES});
   api.setResponse('GET /me/crew', {people: [BEN]});
   api.setResponse('GET /me/former-nights', {nights: []});
+  api.setResponse('GET /me/blocks', {people: []});
+  api.setResponse('GET /events', {events: [], nextCursor: null});
+  api.setResponse('GET /venues', {venues: [VENUE], attributions: []});
+  api.setResponse('GET /nights/{nightId}/messages', buildMessagePage([]));
   api.setResponse('GET /invites', {invites: []});
   api.setResponse('GET /nights', {
     nights: night ? [night] : [],
@@ -61,13 +74,49 @@ export function createFakeServices({night, credentials = CREDENTIALS} = {}) {
       },
       openUrl: jest.fn(async () => {}),
     },
-    shareSheet: {shareText: jest.fn(async () => {})},
+    shareSheet: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      shareView: jest.fn(async () => {}),
+    },
+    appleAuthenticator: {isSupported: false, requestCredential: jest.fn()},
+    locationProvider: {getCurrentPosition: jest.fn(async () => null)},
+    notifier: {
+      show: jest.fn(async () => {}),
+      replaceReminders: jest.fn(async () => {}),
+      clear: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+    permissions: {
+      check: jest.fn(async () => 'granted'),
+      request: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(),
+    },
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({
+        uri: 'file:///temporary/photo.jpg',
+        aspectRatio: 1,
+      })),
+    },
+    photoStore: {
+      save: async () => 'queued.jpg',
+      getUri: fileName => `file:///durable/${fileName}`,
+      getFormPart: jest.fn(async () => new Blob([])),
+      remove: jest.fn(async () => {}),
+    },
+    receiptReader: createFakeReceiptReader('clean'),
     tokenStore: {
       load: async () => storedCredentials,
       save: async value => (storedCredentials = value),
       clear: async () => (storedCredentials = null),
     },
-    views: {DateTimeInput, Gradient: View},
+    views: {
+      DateTimeInput,
+      Gradient: View,
+      EmojiKeyboard: View,
+      MapView: null,
+      WebView: jest.fn(() => null),
+    },
   };
   return services;
 }

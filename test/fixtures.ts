@@ -3,6 +3,7 @@ import {
   buildMember,
   buildProvisionalNight,
 } from '../src/services/sync/operations/provisionalNight';
+import {buildPlace, buildStop} from '../src/utils/stops';
 
 /** A Thursday at 18:00 in London. */
 export const NOW = Date.parse('2027-01-28T18:00:00Z');
@@ -101,6 +102,7 @@ export function buildBill(overrides = {}) {
     ],
     participantIds: ['ada', 'ben'],
     treatingMemberId: null,
+    receiptPhotoUrl: null,
     createdAt: '2027-01-28T17:00:00.000Z',
     ...overrides,
   };
@@ -121,6 +123,96 @@ export function buildInvite(overrides = {}) {
       startsAt: '2027-01-29T20:00:00.000Z',
       goingCount: 1,
     },
+    ...overrides,
+  };
+}
+
+export function buildMessage(sequence, overrides = {}) {
+  return {
+    id: `message-${sequence}`,
+    nightId: NIGHT_ID,
+    senderId: 'ben',
+    kind: 'text',
+    body: `Message ${sequence}`,
+    photoUrl: null,
+    photoAspectRatio: null,
+    lateMinutes: null,
+    systemEvent: null,
+    sentAt: '2027-01-28T17:00:00.000Z',
+    isDeleted: false,
+    reactions: {},
+    sequence,
+    revision: sequence,
+    ...overrides,
+  };
+}
+
+export function buildMessagePage(messages, overrides = {}) {
+  return {
+    messages,
+    hasMore: false,
+    olderCursor: null,
+    revision: 5,
+    visibilityKey: 'key',
+    ...overrides,
+  };
+}
+
+export function buildStoredStop(overrides = {}) {
+  return {
+    ...buildStop(buildPlace('The Anchor'), '2027-01-28T17:00:00.000Z', []),
+    id: 'stop',
+    nightId: NIGHT_ID,
+    authorId: 'ada',
+    ownDrinks: null,
+    ...overrides,
+  };
+}
+
+export function buildRound(overrides = {}) {
+  return {
+    id: 'round',
+    stopId: 'stop',
+    authorId: 'ben',
+    buyerId: 'ben',
+    amount: 1400,
+    currency: 'GBP',
+    drinks: 2,
+    isOnBill: false,
+    boughtAt: '2027-01-28T17:05:00.000Z',
+    ...overrides,
+  };
+}
+
+export const VENUE = {
+  id: '1',
+  city: 'london',
+  name: 'The Lantern',
+  type: 'pub',
+  address: '1 Dean Street',
+  lat: 51.512,
+  lng: -0.131,
+  source: 'bundled',
+};
+
+export function buildEvent(overrides = {}) {
+  return {
+    id: 'event',
+    city: 'london',
+    title: 'The Paper Duchess',
+    description: '',
+    category: 'theatre',
+    venueName: 'Marlowe’s',
+    address: '',
+    lat: 51.51,
+    lng: -0.13,
+    startsAt: '2027-01-28T19:30:00.000Z',
+    endsAt: null,
+    listedUntil: '2027-01-28T22:30:00.000Z',
+    priceFrom: 3200,
+    currency: 'GBP',
+    ticketUrl: 'https://tickets.example/duchess',
+    imageUrl: null,
     ...overrides,
   };
 }

@@ -1,3 +1,4 @@
+import {toPng} from 'html-to-image';
 import type {TokenStore} from '../../src/services/device/storage';
 import type {
   Clipboard,
@@ -67,8 +68,23 @@ export const links: Links = {
   },
 };
 
+function downloadFile(name: string, url: string): void {
+  Object.assign(document.createElement('a'), {
+    download: name,
+    href: url,
+  }).click();
+}
+
 export const shareSheet: ShareSheet = {
   async shareText(text) {
     window.prompt('Share sheet', text);
   },
+  shareFile: async ({name, mimeType, content}) =>
+    downloadFile(
+      name,
+      URL.createObjectURL(new Blob([content], {type: mimeType})),
+    ),
+  // In react-native-web, a view's ref is its DOM element.
+  shareView: async view =>
+    downloadFile('recap.png', await toPng(view as unknown as HTMLElement)),
 };

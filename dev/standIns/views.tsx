@@ -3,7 +3,9 @@ import {View} from 'react-native';
 import {useTheme} from '../../src/context/ThemeContext';
 import type {
   DateTimeInputProps,
+  EmojiKeyboardProps,
   GradientProps,
+  WebViewProps,
 } from '../../src/services/device/views';
 
 export function Gradient({
@@ -59,5 +61,38 @@ export function DateTimeInput({
         font: '600 15px Roboto, system-ui',
       }}
     />
+  );
+}
+
+/** Many sites refuse to be framed; a phone's web view has no such limit. */
+export function WebView({url, onProgress}: WebViewProps): ReactNode {
+  return (
+    <iframe
+      title={url}
+      src={url}
+      sandbox="allow-scripts allow-forms"
+      onLoad={() => onProgress(1)}
+      style={{flex: 1, border: 0, background: 'white'}}
+    />
+  );
+}
+
+const FACE_EMOJI = Array.from({length: 56}, (_, index) =>
+  String.fromCodePoint(0x1f600 + index),
+);
+
+export function EmojiKeyboard({onSelect}: EmojiKeyboardProps): ReactNode {
+  return (
+    <div
+      style={{display: 'grid', flex: 1, gridTemplateColumns: 'repeat(8, 1fr)'}}>
+      {FACE_EMOJI.map(emoji => (
+        <button
+          key={emoji}
+          onClick={() => onSelect(emoji)}
+          style={{padding: 0, border: 0, background: 'none', fontSize: 28}}>
+          {emoji}
+        </button>
+      ))}
+    </div>
   );
 }

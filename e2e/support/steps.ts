@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import path from 'node:path';
 
 export async function enterBirthDate(app, day, month, year) {
   await app.fill('Day', day);
@@ -44,4 +45,11 @@ export async function readShares(app) {
     .getByRole('group')
     .evaluateAll(groups => groups.map(group => group.ariaLabel));
   return labels.map(label => label.replace(/\s/g, ' ')).sort();
+}
+
+/** Answers the open photo sheet with a picture. */
+export async function pickPhoto(app) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.tap('Take a photo');
+  await (await fileChooser).setFiles(path.join(__dirname, 'receipt.png'));
 }
