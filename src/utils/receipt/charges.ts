@@ -45,6 +45,52 @@ function isLikelyCharged(
   );
 }
 
+function isUnlabelledCharge(row: PricedRow, subtotal: number): boolean {
+  return (
+    (row.kind === 'item' || resemblesItem(row)) &&
+    findPrintedCounts(row).length === 0 &&
+    row.amount > 0 &&
+    row.amount <= MAX_CHARGE_SHARE * subtotal
+  );
+}
+
+/** True if `laterRows` start with charges and then print their sum with `subtotal`. */
+export function leadsToLargerSum(
+  subtotal: number,
+  laterRows: readonly PricedRow[],
+): boolean {
+  let sum = subtotal;
+  for (const row of laterRows) {
+    if (row.amount === sum && sum > subtotal) {
+      return true;
+    }
+    if (
+      row.kind === 'tax' ||
+      row.kind === 'tip' ||
+      isUnlabelledCharge(row, subtotal)
+    ) {
+      sum += row.amount;
+    } else if (row.amount !== subtotal) {
+      return false;
+    }
+  }
+  return false;
+}
+
+/** Rows above the last subtotal are items. A small "Food" or "Liquor" row that repeats no amount is a tax. */
+function findLastSubtotalIndex(
+  rows: readonly PricedRow[],
+  subtotal: number,
+): number {
+  return rows
+    .map(
+      ({kind, amount}, index) =>
+        kind === 'subtotal' &&
+        (amount >= subtotal || amount === rows[index - 1]?.amount),
+    )
+    .lastIndexOf(true);
+}
+
 /** Lists the amounts that may lie between the items, which end at `boundaryIndex`, and the total. */
 export function listCharges(
   rows: readonly Row[],
@@ -68,24 +114,21 @@ export function listCharges(
   const totalIndex = pricedRows.findIndex(
     ({kind, amount}) => kind === 'total' && amount === largestTotal,
   );
-
-  const lastSubtotalIndex = pricedRows
-    .slice(0, Math.max(0, totalIndex))
-    .map(
-      (row, index) =>
-        row.kind === 'subtotal' &&
-        (row.amount >= subtotal ||
-          row.amount === pricedRows[index - 1]?.amount),
-    )
-    .lastIndexOf(true);
+  const lastSubtotalIndex = findLastSubtotalIndex(
+    pricedRows.slice(0, totalIndex + 1),
+    subtotal,
+  );
+  const maxTax =
+    totalIndex < 0
+      ? Infinity
+      : MAX_CHARGE_SHARE * Math.max(largestTotal, subtotal);
 
   return pricedRows.flatMap((row, index) => {
     const isAboveTotal = totalIndex < 0 || index < totalIndex;
     const canBeAddedTax =
       !row.tags.has('included') &&
       (isAboveTotal || isTaxAdded(currency)) &&
-      (largestTotal === 0 ||
-        row.amount <= MAX_CHARGE_SHARE * Math.max(largestTotal, subtotal));
+      row.amount <= maxTax;
     if (row.kind === 'tax' && !canBeAddedTax) {
       return [];
     }
@@ -96,14 +139,9 @@ export function listCharges(
         isAboveTotal && isLikelyCharged(row, pricedRows[index - 1], currency),
       );
     }
-    const isUnlabelledCharge =
-      isAboveTotal &&
+    return isAboveTotal &&
       index > lastSubtotalIndex &&
-      (row.kind === 'item' || resemblesItem(row)) &&
-      findPrintedCounts(row).length === 0 &&
-      row.amount > 0 &&
-      row.amount <= MAX_CHARGE_SHARE * subtotal;
-    return isUnlabelledCharge
+      isUnlabelledCharge(row, subtotal)
       ? [
           createCharge(isTaxAdded(currency) ? 'tax' : 'tip', row.amount, false),
           createCharge('discount', row.amount, false),

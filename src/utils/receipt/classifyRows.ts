@@ -66,15 +66,15 @@ function determineKind(
   currency: Currency,
 ): RowKind {
   const summaryKind = findSummaryKind(row);
-  const currencyCode = CURRENCY_CODE_PATTERN.exec(row.label)?.[0].toUpperCase();
-  if (currencyCode && (summaryKind || row.quality === 'exact')) {
-    return currencyCode === currency ? (summaryKind ?? 'payment') : 'ignored';
-  }
   const isSettlement =
     summaryKind === 'change' ||
     (summaryKind === 'payment' && row.quality !== 'partial');
   if ((row.amount ?? 0) < 0 && !isSettlement) {
     return 'discount';
+  }
+  const currencyCode = CURRENCY_CODE_PATTERN.exec(row.label)?.[0].toUpperCase();
+  if (currencyCode && (summaryKind || row.quality === 'exact')) {
+    return currencyCode === currency ? (summaryKind ?? 'payment') : 'ignored';
   }
   if (summaryKind) {
     return isCountedDish(row, summaryKind) ? 'item' : summaryKind;
@@ -107,12 +107,19 @@ function isBareSummaryLabel(row: Row): boolean {
   );
 }
 
-/** Joins a label such as "Total" to an amount that stands alone on the next row. */
-function joinSplitSummaries(rows: readonly Row[]): Row[] {
+function isBareTotalLabel(row: Row): boolean {
+  return row.kind === 'total' && isBareSummaryLabel(row);
+}
+
+/** Joins a label such as "Total" to an amount that stands alone on the next of `rows`. */
+function joinSplitSummaries(
+  rows: readonly Row[],
+  isLabel: (row: Row) => boolean,
+): Row[] {
   const joinedRows: Row[] = [];
   for (const row of rows) {
     const previous = joinedRows[joinedRows.length - 1];
-    if (previous && isBareSummaryLabel(previous) && isBareAmount(row)) {
+    if (previous && isLabel(previous) && isBareAmount(row)) {
       joinedRows[joinedRows.length - 1] = {
         ...previous,
         amount: row.amount,
@@ -172,5 +179,10 @@ export function classifyRows(
   currency: Currency,
 ): Row[] {
   const rows = textRows.map(textRow => classifyRow(textRow, currency));
-  return markSuggestedTips(restoreDishes(joinSplitSummaries(rows)));
+  // An amount below its label takes precedence over one above it.
+  const joinedRows = joinSplitSummaries(
+    joinSplitSummaries(rows, isBareSummaryLabel).reverse(),
+    isBareTotalLabel,
+  ).reverse();
+  return markSuggestedTips(restoreDishes(joinedRows));
 }

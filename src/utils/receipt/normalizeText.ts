@@ -12,8 +12,15 @@ const SYMBOL_REPLACEMENTS: Replacement[] = [
   [/[〕）]/g, ')'],
   // A misread "1 x".
   [/^[Il|](?= ?[xX]\s)/, '1'],
-  // A Hungarian VAT code, such as "C00", at either end.
-  [/^[A-E][0O][\dO]\s|\s[A-E][0O][\dO]$/, ''],
+];
+
+const FORINT_REPLACEMENTS: Replacement[] = [
+  // A VAT code, such as "C00", at either end.
+  [/^[A-E][0O][\dO]\s|^[A-E]00|(?<=[\s\d])[A-E][0Oo][\dOoD]$/, ''],
+  [/\s$/, ''],
+  // Misread group separators: "1:290", "Összesen: 1  290", "1  090".
+  [/(\s\d{1,3})[:;'-](?=\d{3}(?: ?Ft)?$)/, '$1 '],
+  [/(:\s\d{1,3}(?=\t\d{3}\b)|\d(?=\t0\d\d\b))\t/, '$1 '],
 ];
 
 const DECIMAL_REPLACEMENTS: Replacement[] = [
@@ -90,6 +97,9 @@ export function normalizeText(text: string, currency: Currency): string {
         DECIMAL_REPLACEMENTS,
       )
     : separateUnitPrice(
-        unified.replace(WHOLE_LOOKALIKE_PATTERN, restoreDigits),
+        applyReplacements(unified, FORINT_REPLACEMENTS).replace(
+          WHOLE_LOOKALIKE_PATTERN,
+          restoreDigits,
+        ),
       );
 }

@@ -12,6 +12,7 @@ const UNRECONCILED_MARGIN = 3;
 
 /** A wrong layout can reconcile by losing most of the items. */
 const MIN_RETAINED_ITEM_SHARE = 0.6;
+const MIN_RETAINED_ITEM_COUNT = 2;
 
 /** Converts a layout's alignment to the unit of a reading's score. */
 const ALIGNMENT_WEIGHT = 0.7;
@@ -38,7 +39,10 @@ function selectBetterReading(
     : UNRECONCILED_MARGIN;
   const retainsItems =
     alternative.receipt.items.length >=
-    MIN_RETAINED_ITEM_SHARE * preferred.receipt.items.length;
+    Math.max(
+      MIN_RETAINED_ITEM_COUNT,
+      MIN_RETAINED_ITEM_SHARE * preferred.receipt.items.length,
+    );
   return retainsItems && alternative.score > preferred.score + margin
     ? alternative
     : preferred;

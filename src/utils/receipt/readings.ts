@@ -9,9 +9,9 @@ import {
 } from './combinations';
 import {buildEntries, type Entry} from './entries';
 import {buildItems} from './items';
-import {isPriced, type Row} from './rowKinds';
+import {findLargestAmount, isPriced, type Row} from './rowKinds';
 import {listBoundaries, type Boundary} from './sections';
-import {weighTotals} from './totals';
+import {DOUBTFUL_WEIGHT, weighTotals} from './totals';
 import type {Receipt} from './types';
 
 /** One interpretation of the rows. A higher `score` means better evidence. */
@@ -32,6 +32,7 @@ interface Solution {
 }
 
 const TOTAL_MATCH_SCORE = 12;
+const UNLABELLED_MATCH_SCORE = 7;
 const SUBTOTAL_MATCH_SCORE = 2.5;
 const ITEM_SUBSTITUTION_PENALTY = 1.2;
 const CHARGE_SUBSTITUTION_PENALTY = 0.6;
@@ -49,12 +50,15 @@ function scoreTotal(
   if (total === null) {
     return -MAX_DIFFERENCE_PENALTY / 2;
   }
+  const weight = weightByTotal.get(total) ?? 0;
+  const matchScore =
+    weight < DOUBTFUL_WEIGHT ? UNLABELLED_MATCH_SCORE : TOTAL_MATCH_SCORE;
   const relativeDifference =
     Math.abs(total - computedTotal) / Math.max(total, computedTotal);
   return (
-    (weightByTotal.get(total) ?? 0) -
+    weight -
     MAX_DIFFERENCE_PENALTY * Math.min(1, relativeDifference) +
-    (total === computedTotal ? TOTAL_MATCH_SCORE : 0)
+    (total === computedTotal ? matchScore : 0)
   );
 }
 
@@ -180,5 +184,10 @@ export function selectReading(
   const readings = listBoundaries(rows, entries).map(boundary =>
     readAtBoundary(rows, entries, boundary, currency),
   );
-  return findMaximum(readings, ({score}) => score);
+  const {receipt, score} = findMaximum(readings, reading => reading.score);
+  // Some tills print the total above the items.
+  const exactRows = rows.filter(({quality}) => quality === 'exact');
+  const total =
+    receipt.total ?? (findLargestAmount(exactRows, 'total') || null);
+  return {receipt: {...receipt, total}, score};
 }

@@ -23,10 +23,19 @@ const PRICE_COLUMN_TOLERANCE = 2.5;
 const NEARBY_ROW_COUNT = 6;
 const PRICE_ENDING_PATTERN = /\d[.,\d]\d\d\D{0,5}$|\d\s[A-E][0O]{2}$/;
 
+/** Exceeds `textHeight` where both fragments are in large type. */
+function estimatePairHeight(
+  a: Fragment,
+  b: Fragment,
+  textHeight: number,
+): number {
+  return computeMedian([a.height, b.height, textHeight]);
+}
+
 function canShareRow(a: Fragment, b: Fragment, textHeight: number): boolean {
-  const height = computeMedian([a.height, b.height, textHeight]);
   return (
-    Math.abs(a.y - b.y) < MAX_ROW_OFFSET * height &&
+    Math.abs(a.y - b.y) <
+      MAX_ROW_OFFSET * estimatePairHeight(a, b, textHeight) &&
     (isLeftOf(a, b) || isLeftOf(b, a))
   );
 }
@@ -73,7 +82,12 @@ function joinFragments(row: readonly Fragment[], textHeight: number): string {
         return fragment.text;
       }
       const gap = fragment.x - fragment.width / 2 - getRightEdge(previous);
-      return (gap < MIN_COLUMN_GAP * textHeight ? ' ' : '\t') + fragment.text;
+      return (
+        (gap <
+        MIN_COLUMN_GAP * estimatePairHeight(previous, fragment, textHeight)
+          ? ' '
+          : '\t') + fragment.text
+      );
     })
     .join('')
     .replace(/\s{2,}/g, '\t');

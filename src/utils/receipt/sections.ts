@@ -1,3 +1,4 @@
+import {leadsToLargerSum} from './charges';
 import type {Entry} from './entries';
 import {findPrintedCounts} from './quantities';
 import {hasName} from './rowFields';
@@ -8,6 +9,7 @@ import {
   isPriced,
   isSummary,
   resemblesItem,
+  type PricedRow,
   type Row,
 } from './rowKinds';
 
@@ -20,6 +22,7 @@ export interface Boundary {
 
 const MAX_EARLIER_COUNT = 4;
 const MAX_LATER_COUNT = 12;
+const LOOKAHEAD_ROW_COUNT = 4;
 
 /** A misread summary label has at least this share of the sum above it, which a dish rarely has. */
 const MIN_SUMMARY_SHARE = 0.8;
@@ -32,70 +35,111 @@ interface ItemTally {
   count: number;
 }
 
+interface RowContext {
+  previous: Row | undefined;
+  following: readonly Row[];
+  /** The entries above the row. */
+  tally: ItemTally;
+  /** The largest labelled total, else the payment less change, else 0. */
+  largestSum: number;
+}
+
 type Evidence = 'strong' | 'weak' | 'none';
 
 function isVatTableHeader({tags, amount}: Row): boolean {
   return amount === null && tags.has('tax') && tags.has('subtotal');
 }
 
-/** Whether the row at `rowIndex` starts the summary, given the `tally` of the entries above it. */
-function assessRow(
-  rows: readonly Row[],
-  rowIndex: number,
-  tally: ItemTally,
-  largestSum: number,
-): Evidence {
-  const [previous, row, next] = [-1, 0, 1].map(
-    offset => rows[rowIndex + offset],
-  );
-  if (row && isVatTableHeader(row) && tally.count > 0) {
-    return 'strong';
-  }
-  if (
-    !row ||
-    !isPriced(row) ||
-    row.kind === 'discount' ||
-    (row.confidence === 'unlikely' &&
-      !(isSummary(row) && row.quality === 'exact'))
-  ) {
-    return 'none';
-  }
+function canStartSummary(row: Row): row is PricedRow {
+  const isLegible =
+    row.confidence !== 'unlikely' ||
+    (isSummary(row) && row.quality === 'exact');
+  return isPriced(row) && row.kind !== 'discount' && isLegible;
+}
 
-  const hasCount = findPrintedCounts(row).length > 0;
+function isLarge({amount}: PricedRow, tally: ItemTally): boolean {
+  return tally.count > 1 && amount >= MIN_SUMMARY_SHARE * tally.sum;
+}
+
+function reachesTotal(
+  {amount}: PricedRow,
+  {following: [next], largestSum}: RowContext,
+): boolean {
   const nextCharge =
     next?.kind === 'tax' || next?.kind === 'tip' ? (next.amount ?? 0) : 0;
-  const reachesTotal =
-    row.amount === largestSum || row.amount + nextCharge === largestSum;
-  const isLarge =
-    tally.count > 1 && row.amount >= MIN_SUMMARY_SHARE * tally.sum;
-  if (reachesTotal && !hasCount && tally.count > 1) {
+  return amount === largestSum || amount + nextCharge === largestSum;
+}
+
+function assessLabelledRow(
+  row: PricedRow,
+  {following: [next], largestSum, tally}: RowContext,
+): Evidence {
+  const isAmongItems =
+    largestSum > row.amount && next !== undefined && isCertainItem(next);
+  return isLarge(row, tally) ||
+    (tally.count > 0 && !resemblesItem(row) && !isAmongItems)
+    ? 'strong'
+    : 'weak';
+}
+
+function assessUnlabelledRow(row: PricedRow, context: RowContext): Evidence {
+  const {previous, following, largestSum, tally} = context;
+  const isNameless =
+    !hasName(row.label) && (largestSum === 0 || !isNameRow(previous));
+  const hasOnlyFiller = row.tags.has('filler') && row.quality === 'exact';
+  const isLastAboveTax = largestSum === 0 && following[0]?.tags.has('tax');
+  const hasManyEntries = tally.count > MAX_COINCIDENT_COUNT;
+  if (
+    isLarge(row, tally) &&
+    (hasOnlyFiller || (hasManyEntries && (isNameless || isLastAboveTax)))
+  ) {
     return 'strong';
   }
-  if (isSummary(row)) {
-    const isAmongItems =
-      largestSum > row.amount && next !== undefined && isCertainItem(next);
-    return isLarge || (tally.count > 0 && !resemblesItem(row) && !isAmongItems)
-      ? 'strong'
-      : 'weak';
-  }
-  if (hasCount) {
-    return 'none';
-  }
-
-  const isNameless = !hasName(row.label) && !isNameRow(previous);
-  const hasOnlyFiller = row.tags.has('filler') && row.quality === 'exact';
   if (
-    isLarge &&
-    (hasOnlyFiller || (isNameless && tally.count > MAX_COINCIDENT_COUNT))
+    isNameless &&
+    largestSum === 0 &&
+    tally.count > 0 &&
+    leadsToLargerSum(row.amount, following.filter(isPriced))
   ) {
     return 'strong';
   }
   const isDistinctive =
-    reachesTotal ||
+    reachesTotal(row, context) ||
     hasOnlyFiller ||
-    !hasName(row.label) ||
-    tally.count > MAX_COINCIDENT_COUNT;
+    (!hasName(row.label) && !following.slice(0, 1).some(isCertainItem)) ||
+    hasManyEntries;
   return row.amount === tally.sum && isDistinctive ? 'weak' : 'none';
+}
+
+/** Returns the evidence that `row` starts the summary. */
+function assessRow(row: Row, context: RowContext): Evidence {
+  if (isVatTableHeader(row) && context.tally.count > 0) {
+    return 'strong';
+  }
+  if (!canStartSummary(row)) {
+    return 'none';
+  }
+  const hasCount = findPrintedCounts(row).length > 0;
+  if (reachesTotal(row, context) && !hasCount && context.tally.count > 1) {
+    return 'strong';
+  }
+  if (isSummary(row)) {
+    return assessLabelledRow(row, context);
+  }
+  return hasCount ? 'none' : assessUnlabelledRow(row, context);
+}
+
+/** The first summary row below every item, as on a card slip, or else the end of the receipt. */
+function findFallbackBoundary(rows: readonly Row[]): Boundary {
+  const lastItemIndex = rows.map(isCertainItem).lastIndexOf(true);
+  const rowIndex = rows.findIndex(
+    (row, index) =>
+      index > lastItemIndex &&
+      isSummary(row) &&
+      canStartSummary(row) &&
+      !resemblesItem(row),
+  );
+  return {rowIndex: rowIndex < 0 ? rows.length : rowIndex, position: 'at'};
 }
 
 export function listBoundaries(
@@ -106,7 +150,11 @@ export function listBoundaries(
     entries.map(({rowIndex, amounts}) => [rowIndex, amounts[0]]),
   );
   const largestSum =
-    findLargestAmount(rows, 'total') || findLargestAmount(rows, 'payment');
+    findLargestAmount(rows, 'total') ||
+    Math.max(
+      0,
+      findLargestAmount(rows, 'payment') - findLargestAmount(rows, 'change'),
+    );
   const earlier: Boundary[] = [];
   const later: Boundary[] = [];
   const tally = {sum: 0, count: 0};
@@ -114,7 +162,15 @@ export function listBoundaries(
 
   rows.forEach((row, rowIndex) => {
     const evidence = hasNewEntry
-      ? assessRow(rows, rowIndex, tally, largestSum)
+      ? assessRow(row, {
+          previous: rows[rowIndex - 1],
+          following: rows.slice(
+            rowIndex + 1,
+            rowIndex + 1 + LOOKAHEAD_ROW_COUNT,
+          ),
+          tally,
+          largestSum,
+        })
       : 'none';
     if (evidence === 'weak' && later.length === 0) {
       earlier.push({rowIndex, position: 'before'});
@@ -128,9 +184,10 @@ export function listBoundaries(
     hasNewEntry ||= amount !== undefined;
   });
 
-  const endOfReceipt: Boundary = {rowIndex: rows.length, position: 'at'};
   return [
-    ...(later.length > 0 ? later.slice(0, MAX_LATER_COUNT) : [endOfReceipt]),
+    ...(later.length > 0
+      ? later.slice(0, MAX_LATER_COUNT)
+      : [findFallbackBoundary(rows)]),
     ...earlier.slice(-MAX_EARLIER_COUNT),
   ];
 }

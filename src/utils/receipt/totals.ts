@@ -1,5 +1,6 @@
 import type {Currency} from '@nightjar/domain';
-import {isTaxAdded} from './charges';
+import {isTaxAdded, leadsToLargerSum} from './charges';
+import {findPrintedCounts} from './quantities';
 import {findLargestAmount, type PricedRow} from './rowKinds';
 
 type Vote = [amount: number, weight: number];
@@ -7,7 +8,7 @@ type Vote = [amount: number, weight: number];
 // How strongly one row supports its amount as the total.
 const TOTAL_WEIGHT = 3;
 const PAYMENT_WEIGHT = 2;
-const DOUBTFUL_WEIGHT = 1.5;
+export const DOUBTFUL_WEIGHT = 1.5;
 const UNLABELLED_WEIGHT = 0.5;
 
 /** Tax and service raise a total by at most this factor. */
@@ -58,6 +59,20 @@ function isSuperseded(
   });
 }
 
+/** True if charges or further items follow `row`. */
+function isBillContinued(
+  row: PricedRow,
+  laterRows: readonly PricedRow[],
+  currency: Currency,
+): boolean {
+  const [next] = laterRows;
+  return (
+    (next?.kind === 'item' && findPrintedCounts(next).length > 0) ||
+    isSurcharge(next, currency) ||
+    leadsToLargerSum(row.amount, laterRows)
+  );
+}
+
 function listPaymentVotes(
   row: PricedRow,
   laterRows: readonly PricedRow[],
@@ -94,7 +109,7 @@ function listVotes(
     case 'subtotal':
       return isLegible &&
         row.amount >= largestTotal &&
-        !isSurcharge(laterRows[0], currency)
+        !isBillContinued(row, laterRows, currency)
         ? [[row.amount, UNLABELLED_WEIGHT]]
         : [];
     default:

@@ -10,7 +10,6 @@ export const FRENCH_KEYWORDS: KeywordTable = {
     'montant dû',
     'total dû',
     'reste dû',
-    'solde',
   ],
   subtotal: ['sous total', 's total', 'ht', 'hors taxe', 'hors taxes', 'htva'],
   category: ['boissons', 'nourriture', 'liquides', 'solides'],
@@ -38,7 +37,7 @@ export const FRENCH_KEYWORDS: KeywordTable = {
     'encaissé',
     'bancontact',
   ],
-  change: ['rendu', 'monnaie', 'à rendre', 'trop perçu'],
+  change: ['rendu', 'retour', 'monnaie', 'à rendre', 'trop perçu'],
   unitPrice: ['prix', 'prix unitaire', 'pu'],
   metadata: [
     'serveur',
