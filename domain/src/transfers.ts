@@ -35,12 +35,26 @@ export function computeTransfers(ledger: Ledger): Transfer[] {
   return CURRENCIES.flatMap(currency => {
     const debts = listDebts(ledger, currency);
     const directTransfers: Transfer[] = [];
-    for (const userId of [...ledger.unnettedIds].sort()) {
-      const transfers = computeDirectTransfers(debts, userId, currency);
+    // Guests never pay a bill, so taking non-payers first keeps a guest's debt with a deleted payer.
+    const isPayer = (userId: string): boolean =>
+      ledger.bills.some(bill => bill.payerId === userId);
+    const unnettedIds = [...ledger.unnettedIds]
+      .sort()
+      .sort((left, right) => Number(isPayer(left)) - Number(isPayer(right)));
+    for (const [index, userId] of unnettedIds.entries()) {
+      const transfers = computeDirectTransfers(
+        debts,
+        userId,
+        unnettedIds.slice(0, index),
+        currency,
+      );
       directTransfers.push(...transfers);
       debts.push(...transfers.map(reverseTransfer));
     }
-    return [...pairBalances(sumBalances(debts), currency), ...directTransfers];
+    return mergePairs([
+      ...pairBalances(sumBalances(debts), currency),
+      ...directTransfers,
+    ]);
   });
 }
 
@@ -79,6 +93,21 @@ function listDebts({bills, payments}: Ledger, currency: Currency): Transfer[] {
   return [...shareDebts, ...paymentDebts];
 }
 
+/** One transfer per sender and recipient, ordered by their ids. */
+function mergePairs(transfers: readonly Transfer[]): Transfer[] {
+  const transfersByPair = new Map<string, Transfer>();
+  for (const transfer of transfers) {
+    const pair = `${transfer.senderId} ${transfer.recipientId}`;
+    transfersByPair.set(pair, {
+      ...transfer,
+      amount: transfer.amount + (transfersByPair.get(pair)?.amount ?? 0),
+    });
+  }
+  return [...transfersByPair]
+    .sort(([left], [right]) => (left < right ? -1 : 1))
+    .map(([, transfer]) => transfer);
+}
+
 function reverseTransfer({
   senderId,
   recipientId,
@@ -104,12 +133,14 @@ function sumBalances(debts: readonly Transfer[]): Map<string, number> {
 function computeDirectTransfers(
   debts: readonly Transfer[],
   userId: string,
+  clearedIds: string[],
   currency: Currency,
 ): Transfer[] {
   const balances = sumBalances(debts.filter(debt => isParty(debt, userId)));
   const ownBalance = balances.get(userId) ?? 0;
   const oppositeBalances = [...balances].filter(
-    ([, balance]) => balance * ownBalance < 0,
+    ([otherId, balance]) =>
+      balance * ownBalance < 0 && !clearedIds.includes(otherId),
   );
   return pairBalances(
     new Map([[userId, ownBalance], ...oppositeBalances]),
