@@ -26,7 +26,10 @@ function createApi(night) {
   api.setResponse('GET /me/former-nights', {nights: []});
   api.setResponse('GET /me/blocks', {people: []});
   api.setResponse('GET /events', {events: [], nextCursor: null});
-  api.setResponse('GET /venues', {venues: [VENUE], attributions: []});
+  api.setHandler('GET /venues', ({query}) => ({
+    venues: [VENUE].filter(({type}) => (query.type ?? type) === type),
+    attributions: [],
+  }));
   api.setResponse('GET /nights/{nightId}/messages', buildMessagePage([]));
   api.setResponse('GET /invites', {invites: []});
   api.setResponse('GET /nights', {

@@ -33,10 +33,6 @@ export class AppDriver {
     return this.getControl(name, role).click();
   }
 
-  longPress(locator) {
-    return locator.click({delay: 700});
-  }
-
   fill(label, text) {
     return this.getField(label).fill(text);
   }
@@ -45,7 +41,11 @@ export class AppDriver {
     return this.tap(new RegExp(`^${name}`), 'tab');
   }
 
-  setOffline(isOffline) {
-    return this.page.context().setOffline(isOffline);
+  /** The app's own files stay available, as they are on a phone. */
+  async setOffline(isOffline) {
+    await this.page.route(`${process.env.PREVIEW_URL}**`, async route =>
+      route.fulfill({response: await route.fetch()}),
+    );
+    await this.page.context().setOffline(isOffline);
   }
 }

@@ -36,7 +36,11 @@ export const test = baseTest.extend({
       ) => {
         const context = await browser.newContext({
           reducedMotion: 'reduce',
-          permissions: ['clipboard-read', 'clipboard-write'],
+          permissions: [
+            'clipboard-read',
+            'clipboard-write',
+            'local-network-access',
+          ],
           ...contextOptions,
         });
         contexts.push(context);

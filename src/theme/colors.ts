@@ -13,6 +13,7 @@ const sharedColors = {
   onPosterMuted: '#FFFFFFD9',
   onPosterTint: '#FFFFFF29',
   scrim: '#0000008C',
+  switchTrack: '#7D8590',
   transparent: 'transparent',
 };
 

@@ -39,12 +39,12 @@ export function Composer({night}: {night: Night}): ReactNode {
   }
 
   function sendMessage(): void {
-    outbox.enqueue('sendMessage', {
-      nightId,
-      messageId: generateUuid(),
-      body: text.trim(),
-    });
-    saveDraft('');
+    // The draft is read again, because a double tap can come before the next render.
+    const body = settings.getValue().drafts[nightId]?.trim();
+    if (body) {
+      outbox.enqueue('sendMessage', {nightId, messageId: generateUuid(), body});
+      saveDraft('');
+    }
   }
 
   function addPhoto(): void {

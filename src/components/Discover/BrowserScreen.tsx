@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactNode} from 'react';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext';
 import type {ScreenProps} from '../../navigation/types';
@@ -29,6 +29,7 @@ export function BrowserScreen({route}: ScreenProps<'Browser'>): ReactNode {
   });
   const [progress, setProgress] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const showFailure = useCallback(() => setHasFailed(true), []);
   const host = getWebHost(page.url);
 
   function reloadPage(): void {
@@ -75,7 +76,7 @@ export function BrowserScreen({route}: ScreenProps<'Browser'>): ReactNode {
                 getWebHost(nextPage.url) !== null && setPage(nextPage)
               }
               onProgress={setProgress}
-              onError={() => setHasFailed(true)}
+              onError={showFailure}
             />
           </Column>
           <Footer isRaised>

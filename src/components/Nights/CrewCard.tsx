@@ -1,17 +1,15 @@
-import {DAY_MS, isNightOver} from '@nightjar/domain';
+import {isNightOver} from '@nightjar/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../context/SessionContext';
 import type {NightView} from '../../hooks/useNight';
-import {useNow} from '../../hooks/useNow';
 import {useParticipants} from '../../hooks/useParticipants';
 import {joinDetails} from '../../i18n/labels';
 import {RSVP_ROW_ID} from '../../services/sync/operations/nights';
 import {findMember} from '../../utils/nights';
 import {MemberStatusPill} from '../Members/MemberStatusPill';
-import {useWhereabouts} from '../Members/useWhereabouts';
-import {Avatar, Column, ListCard, Row, Text, TextButton} from '../shared';
+import {Avatar, Column, ListCard, Row, Text} from '../shared';
 import {RsvpBar} from './RsvpBar';
 import {RsvpButtons} from './RsvpButtons';
 
@@ -22,10 +20,7 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
   const nightId = night.id;
   const isOver = isNightOver(night.state);
   const {getSubject} = useParticipants(night);
-  const {lateAction, homeAction} = useWhereabouts(night);
-  const isNearStart =
-    Math.abs(Date.parse(night.startedAt ?? night.startsAt) - useNow()) < DAY_MS;
-  const statusAction = isNearStart ? (lateAction ?? homeAction) : null;
+
   const lateMembers = isOver
     ? []
     : night.members.filter(member => member.lateMinutes !== null);
@@ -67,7 +62,6 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
           <MemberStatusPill member={member} cityId={night.city} />
         </Row>
       ))}
-      {statusAction && <TextButton {...statusAction} />}
     </ListCard>
   );
 }

@@ -22,6 +22,7 @@ import {NightActionBar} from './NightActionBar';
 import {NightHero} from './NightHero';
 import {NightMenuSheet} from './NightMenuSheet';
 import {NotificationPrompt} from './NotificationPrompt';
+import {QuickActions} from './QuickActions';
 
 export function NightDetailScreen({
   route,
@@ -77,8 +78,9 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       }>
       <NightHero night={night} />
       <SyncBanner />
-      <Column hasGutter style={{marginTop: spacing.md}}>
+      <Column hasGutter gap="sm" style={{marginTop: spacing.md}}>
         <CrewCard night={night} />
+        <QuickActions night={night} />
       </Column>
       <StopTimeline night={night} />
       {!isNightOver(night.state) && (

@@ -3,24 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {v4 as generateUuid} from 'uuid';
 import {useServices} from '../../context/ServicesContext';
-import {useSession} from '../../context/SessionContext';
-import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import type {NightView} from '../../hooks/useNight';
 import {useNow} from '../../hooks/useNow';
-import {joinDetails} from '../../i18n/labels';
-import type {Night, Round, Stop} from '../../services/api/generated';
+import type {Stop} from '../../services/api/generated';
 import {findCurrentStop} from '../../utils/stops';
-import {
-  Button,
-  Column,
-  ListCard,
-  ListRow,
-  Section,
-  useToast,
-  useUndoToast,
-} from '../shared';
+import {Column, ListCard, ListRow, Section, useToast} from '../shared';
 import {TimelineStop, type StopPhase} from './TimelineStop';
 
 export function StopTimeline({night}: {night: NightView}): ReactNode {
@@ -32,7 +20,6 @@ export function StopTimeline({night}: {night: NightView}): ReactNode {
     (useServices().deviceLocale.uses24HourClock() ? 46 : 66) *
     useWindowDimensions().fontScale;
   const currentStop = findCurrentStop(night, now);
-  const lastRound = night.rounds.at(-1);
 
   function addStop(): void {
     if (night.stops.length >= LIMITS.stopsPerNight) {
@@ -78,61 +65,6 @@ export function StopTimeline({night}: {night: NightView}): ReactNode {
           ))}
         </Column>
       )}
-      {night.state === 'live' && lastRound && (
-        <SameAgainButton
-          night={night}
-          round={lastRound}
-          stopId={currentStop?.id ?? lastRound.stopId}
-        />
-      )}
     </Section>
-  );
-}
-
-function SameAgainButton({
-  night,
-  round,
-  stopId,
-}: {
-  night: Night;
-  round: Round;
-  stopId: string;
-}): ReactNode {
-  const {amount, currency, drinks, isOnBill} = round;
-  const {t} = useTranslation();
-  const {clock} = useServices();
-  const {outbox, userId} = useSession();
-  const {formatMoney} = useMoneyFormat();
-  const showUndoToast = useUndoToast();
-
-  function repeatRound(): void {
-    const roundId = generateUuid();
-    const boughtAt = new Date(clock.now()).toISOString();
-    outbox.enqueue('createRound', {
-      nightId: night.id,
-      stopId,
-      round: {
-        id: roundId,
-        buyerId: userId,
-        amount,
-        currency,
-        drinks,
-        isOnBill,
-        boughtAt,
-      },
-    });
-    showUndoToast(t('rounds.added'), () =>
-      outbox.enqueue('deleteRound', {nightId: night.id, roundId}),
-    );
-  }
-
-  return (
-    <Button
-      size="small"
-      variant="outline"
-      icon="rotateRight"
-      label={joinDetails(t('rounds.sameAgain'), formatMoney(amount, currency))}
-      onPress={repeatRound}
-    />
   );
 }

@@ -12,13 +12,14 @@ export function EventPoster({
   ...frame
 }: PosterFrame & {event: CityEvent}): ReactNode {
   const uri = usePhotoUri(event.imageUrl);
+  // The tour scene shows London, so a tour elsewhere gets its own city's skyline.
+  const scene =
+    event.category === 'tour' && event.city !== 'london'
+      ? event.city
+      : event.category;
   return (
     <View>
-      <Poster
-        {...frame}
-        scene={event.category}
-        palette={getPalette(event.id)}
-      />
+      <Poster {...frame} scene={scene} palette={getPalette(event.id)} />
       {uri !== null && (
         <Image
           source={{uri}}

@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
-import {Switch} from 'react-native';
-import {useTheme} from '../../context/ThemeContext';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../context/ThemeContext';
+import {radii} from '../../theme/tokens';
 import {ListRow, type ListRowProps} from './ListRow';
+import {SpringOnChange} from './motion';
+import {Touchable} from './Touchable';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -11,20 +14,41 @@ interface SwitchRowProps extends Pick<
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the switch, which makes a larger target than the system's control. */
 export function SwitchRow({isOn, onChange, ...row}: SwitchRowProps): ReactNode {
-  const {colors} = useTheme();
+  const styles = useStyles();
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={isOn}
-          onValueChange={onChange}
-          thumbColor={colors.onPoster}
-          trackColor={{true: colors.accent, false: colors.muted}}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}>
+      <ListRow
+        {...row}
+        trailing={
+          <View style={[styles.track, isOn && styles.activeTrack]}>
+            <SpringOnChange value={isOn}>
+              <View style={styles.thumb} />
+            </SpringOnChange>
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    width: 50,
+    alignItems: 'flex-start',
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.switchTrack,
+  },
+  activeTrack: {alignItems: 'flex-end', backgroundColor: colors.accent},
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPoster,
+  },
+}));
