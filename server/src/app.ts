@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {setTimeout as delay} from 'node:timers/promises';
 import {createAdminRouter} from './admin/router';
 import type {AppContext, Dependencies} from './context';
 import {ApiError} from './errors';
@@ -24,6 +25,9 @@ export interface App {
   /** Answers the requests in progress, then closes the database. */
   close(): Promise<void>;
 }
+
+/** Bounds the wait for a stalled client. Docker sends SIGKILL 10 seconds after SIGTERM. */
+const DRAIN_TIMEOUT_MS = 8000;
 
 /** `middleware` runs before every route. */
 export function createApp(
@@ -53,7 +57,11 @@ export function createApp(
       httpServer.prependListener('request', (_request, response) =>
         response.setHeader('Connection', 'close'),
       );
-      await realtime.socketServer.close();
+      await Promise.race([
+        realtime.socketServer.close(),
+        delay(DRAIN_TIMEOUT_MS, undefined, {ref: false}),
+      ]);
+      httpServer.closeAllConnections();
       await context.commitQueue.enqueueWrite(() => undefined);
       db.$client.close();
     },

@@ -8,12 +8,20 @@ async function main(): Promise<void> {
   await loadBundledVenues(app.context);
   const port = await app.listen();
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close());
+    // The WebSocket of an unreachable phone would keep the event loop alive for 30 seconds.
+    process.once(signal, () => {
+      app.close().then(() => process.exit(0), exitWithError);
+    });
   }
   app.context.logger.info({port}, 'listening');
 }
 
-main().catch((error: Error) => {
+function exitWithError(error: Error): never {
   console.error(error.message);
+  if (error.cause instanceof Error) {
+    console.error(error.cause.message);
+  }
   process.exit(1);
-});
+}
+
+main().catch(exitWithError);

@@ -1,0 +1,4 @@
+import {backUpData} from '../db/backup';
+import {runCopyCommand} from './runCopyCommand';
+
+runCopyCommand('db:backup', backUpData);
