@@ -1,8 +1,8 @@
-import {pino} from 'pino';
 import type {Config} from './config';
 import type {Clock, Dependencies} from './context';
 import {createCommitQueue} from './db/commitQueue';
 import {openDatabase} from './db/connection';
+import {createLogger} from './logger';
 import {createSmtpMailer} from './mail/mailer';
 import {createAppleClient, type AppleClient} from './modules/auth/appleClient';
 import {createSocketPushService} from './modules/notifications/pushService';
@@ -22,7 +22,7 @@ export function createDependencies(
     commitQueue,
     clock,
     realtime,
-    logger: pino({level: config.LOG_LEVEL}),
+    logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
     appleClient: createConfiguredAppleClient(config),
     pushService: createSocketPushService({db, commitQueue, clock, realtime}),
