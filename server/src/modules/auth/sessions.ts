@@ -35,6 +35,21 @@ export function findSessionByPhotoToken(
   return selectByPhotoToken(db).get({hash: hashSecret(photoToken)});
 }
 
+/** For a request that can outlast its session, such as a slow upload. */
+export function requireUnrevokedSession(db: Db, sessionId: string): void {
+  const session = db
+    .select(sessionColumns)
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .get();
+  if (session === undefined) {
+    throw new ApiError(
+      'unauthorized',
+      'session was revoked during the request',
+    );
+  }
+}
+
 export function createSession(
   {db, now}: TransactionContext,
   user: UserRow,

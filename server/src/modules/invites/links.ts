@@ -11,6 +11,7 @@ import {INVITE_LIFETIME_MS, serializeInvite} from './previews';
 import {
   findInviteLink,
   findLinkValidAt,
+  findUserInvite,
   insertInviteLink,
   upsertInvite,
 } from './queries';
@@ -76,6 +77,14 @@ function redeemInviteLink(
   };
   if (!isMember && !isAcceptable(db, invite, night, now)) {
     throw new ApiError('invite_expired', 'linkCode has expired', 'linkCode');
+  }
+  // Replacing a direct invite would remove the caller from the night's invitedUserIds.
+  const existingInvite = findUserInvite(db, night.id, userId);
+  if (
+    existingInvite?.linkCode === null &&
+    isAcceptable(db, existingInvite, night, now)
+  ) {
+    return serializeInvite(db, existingInvite, night);
   }
   return serializeInvite(db, upsertInvite(db, invite), night);
 }

@@ -1,4 +1,4 @@
-import type {Rsvp} from '@nightjar/domain';
+import {getNightState, type Rsvp} from '@nightjar/domain';
 import type {TransactionContext, WriteContext} from '../../context';
 import {requireFound} from '../../errors';
 import type {Revision} from '../../http/schemas';
@@ -95,7 +95,15 @@ export function endMembership(
   status: 'left' | 'removed',
 ): Revision {
   const {db, now, realtime, afterCommit} = context;
-  updateMembership(db, {nightId, userId}, {status});
+  const night = getNight(db, nightId);
+  // A remaining Going answer would count the night in the stats of a user who left before it started.
+  updateMembership(
+    db,
+    {nightId, userId},
+    getNightState(night, now) === 'planning'
+      ? {status, rsvp: 'none'}
+      : {status},
+  );
   deleteNightNotifications(db, userId, nightId);
   afterCommit(() => realtime.leaveNight(userId, nightId));
 
@@ -103,7 +111,7 @@ export function endMembership(
   if (earliestMember === undefined) {
     expireInviteLinks(db, nightId, now);
     expireInvites(db, {nightId}, now);
-  } else if (getNight(db, nightId).hostId === userId) {
+  } else if (night.hostId === userId) {
     updateNight(db, nightId, {hostId: earliestMember.userId});
   }
 

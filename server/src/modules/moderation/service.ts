@@ -4,6 +4,7 @@ import type {UserContext, WriteContext} from '../../context';
 import {reports} from '../../db/schema/reports';
 import {blocks, users} from '../../db/schema/users';
 import {ApiError} from '../../errors';
+import {listBlockedIds} from '../memberships/blocks';
 import {findMembership, listUserMemberships} from '../memberships/queries';
 import {incrementRevision, publishNightUpdate} from '../memberships/revisions';
 import {requireMessage} from '../messages/service';
@@ -29,11 +30,11 @@ export function setBlocked(
 ): void {
   const {db, userId: blockerId, now} = context;
   const sharedNightIds = requireSharedNights(context, blockedId);
+  if (listBlockedIds(db, blockerId).has(blockedId) === isBlocked) {
+    return;
+  }
   if (isBlocked) {
-    db.insert(blocks)
-      .values({blockerId, blockedId, createdAt: now})
-      .onConflictDoNothing()
-      .run();
+    db.insert(blocks).values({blockerId, blockedId, createdAt: now}).run();
     deletePairNotifications(db, [blockerId, blockedId]);
   } else {
     db.delete(blocks)

@@ -1,23 +1,23 @@
-import type {AppContext} from '../../context';
-import type {Db} from '../../db/connection';
+import type {AppContext, UserContext} from '../../context';
 import type {PhotoRow} from '../../db/schema/photos';
 import {ApiError} from '../../errors';
 import {findSessionByPhotoToken} from '../auth/sessions';
 import {findBill} from '../bills/queries';
 import {isBillVisible} from '../bills/service';
-import {listPendingInvites} from '../invites/queries';
+import {listInvites} from '../invites/service';
 import {listBlockedPairIds} from '../memberships/blocks';
-import {findMembership, getNight} from '../memberships/queries';
+import {findMembership} from '../memberships/queries';
 import {findMessage} from '../messages/queries';
 import {listCrewUsers} from '../users/queries';
 import {findPhoto} from './storage';
 
 /** An event's image is public. Any other photo needs the photo token of someone who can currently see it. */
 export function requirePhotoAccess(
-  {db, clock}: AppContext,
+  context: AppContext,
   photoId: string,
   photoToken = '',
 ): void {
+  const {db} = context;
   const photo = findPhoto(db, photoId);
   if (photo?.purpose === 'event') {
     return;
@@ -30,10 +30,7 @@ export function requirePhotoAccess(
       'token',
     );
   }
-  if (
-    photo === undefined ||
-    !canSeePhoto(db, photo, session.userId, clock.now())
-  ) {
+  if (photo === undefined || !canSeePhoto({...context, ...session}, photo)) {
     throw new ApiError(
       'not_found',
       `photoId (${photoId}) does not exist or is not visible to the caller`,
@@ -43,11 +40,10 @@ export function requirePhotoAccess(
 }
 
 function canSeePhoto(
-  db: Db,
+  context: UserContext,
   {purpose, subjectId}: PhotoRow,
-  userId: string,
-  now: number,
 ): boolean {
+  const {db, userId} = context;
   const isMember = (nightId: string): boolean =>
     findMembership(db, {nightId, userId})?.status === 'active';
   switch (purpose) {
@@ -73,10 +69,8 @@ function canSeePhoto(
       return (
         subjectId === userId ||
         listCrewUsers(db, userId).some(user => user.id === subjectId) ||
-        listPendingInvites(db, userId, now).some(invite =>
-          [invite.inviterId, getNight(db, invite.nightId).hostId].includes(
-            subjectId,
-          ),
+        listInvites(context).some(({inviter, night}) =>
+          [inviter.userId, night.host.userId].includes(subjectId),
         )
       );
   }

@@ -12,6 +12,7 @@ import {
   type Route,
   type RouteDeclaration,
 } from '../../http/defineRoute';
+import {requireUnrevokedSession} from '../auth/sessions';
 import {storePhoto, type StoredPhoto} from './storage';
 
 interface PhotoHandlers<Params, Result> {
@@ -48,6 +49,7 @@ export function definePhotoRoute<
       );
       return storePhoto(context, await readUpload(request, response), photo =>
         runIdempotentTransaction(context, operationKey, writeContext => {
+          requireUnrevokedSession(context.db, context.sessionId);
           authorize?.(writeContext, params);
           return attachPhoto(writeContext, params, photo);
         }),
