@@ -1,4 +1,10 @@
-export const LANGUAGE_NAMES = {en: 'English'};
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  fr: 'Français',
+  de: 'Deutsch',
+  it: 'Italiano',
+  hu: 'Magyar',
+};
 
 export type Language = keyof typeof LANGUAGE_NAMES;
 

@@ -31,7 +31,7 @@ export function validateAmountLimit(
 ): string | undefined {
   return amount > LIMITS.amount
     ? t('validation.amountTooLarge', {
-        limit: formatAmountInput(LIMITS.amount, currency, 'en'),
+        limit: formatAmountInput(LIMITS.amount, currency, t('formats.locale')),
       })
     : undefined;
 }
@@ -43,7 +43,9 @@ export function validateAmount(
 ): string | undefined {
   const amount = parseAmount(text, currency);
   return amount === null
-    ? t('validation.amount', {example: formatAmountInput(1250, currency, 'en')})
+    ? t('validation.amount', {
+        example: formatAmountInput(1250, currency, t('formats.locale')),
+      })
     : validateAmountLimit(t, amount, currency);
 }
 
