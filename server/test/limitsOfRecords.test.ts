@@ -6,8 +6,8 @@ import {
   buildStop,
   postRecord,
   readStoredData,
-  sendMessage,
 } from './authorization/scenario';
+import {sendMessage} from './support/chat';
 import {
   buildBill,
   buildItem,

@@ -1,9 +1,9 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import {expect, it} from 'vitest';
 import {createLogger} from '../src/logger';
-import {OPERATIONS, callOperation} from './authorization/operations';
+import {OPERATIONS} from './authorization/operations';
 import {PRIVATE_CONTENT, startScenario} from './authorization/scenario';
-import {appleClient, buildValidInput} from './authorization/validInputs';
+import {appleClient, callWithValidInput} from './authorization/validInputs';
 import {issueLinkCode} from './support/nights';
 
 const ACCESS_ENDING_OPERATIONS = [
@@ -26,13 +26,8 @@ async function startWithLog(serverOptions = {}) {
   const {server, author, ids} = scenario;
   const linkCode = await issueLinkCode(author, ids.nightId);
 
-  async function callAsAuthor(operation) {
-    return callOperation(
-      author,
-      operation,
-      await buildValidInput(operation, scenario, author),
-    );
-  }
+  const callAsAuthor = operation =>
+    callWithValidInput(scenario, author, operation);
 
   function listLoggedSecrets() {
     const signInCodes = server.mails.map(

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
-import sharp from 'sharp';
+import {buildImage, sendMessage, sendPhoto} from '../support/chat';
 import {
   buildItem,
   createBill,
@@ -20,10 +20,8 @@ export const PRIVATE_CONTENT = {
   lng: -0.125634,
 };
 
-export function createImage(width = 8, height = 8) {
-  return sharp({create: {width, height, channels: 3, background: 'navy'}})
-    .png()
-    .toBuffer();
+export function createImage(width?, height?) {
+  return buildImage(width, height).png().toBuffer();
 }
 
 export function buildStop(overrides = {}) {
@@ -74,9 +72,8 @@ export function uploadPhoto(client, path, bytes) {
   return client.put(path).attach('photo', bytes, 'photo.png');
 }
 
-export async function sendMessage(sender, nightId, body) {
-  const socket = await sender.connectSocket();
-  return socket.emitWithAck('message:send', {id: randomUUID(), nightId, body});
+export function getPhoto(client, photoUrl) {
+  return client.get(photoUrl).query({token: client.photoToken});
 }
 
 export async function createItemisedBill(payer, nightId, overrides = {}) {
@@ -96,11 +93,7 @@ export async function populateNight(author, nightId) {
   const nightPath = `/nights/${nightId}`;
   const guest = {id: randomUUID(), displayName: 'Gus'};
   const stopId = await postRecord(author, `${nightPath}/stops`, buildStop());
-  await uploadPhoto(
-    author,
-    `${nightPath}/photos/${randomUUID()}`,
-    await createImage(),
-  ).expect(200);
+  await sendPhoto(author, nightId);
   const {messages} = await author.getJson(`${nightPath}/photos`);
   const message = await sendMessage(
     author,

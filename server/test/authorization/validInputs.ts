@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {buildBill, buildNight, issueLinkCode} from '../support/nights';
+import {callOperation} from './operations';
 import {
   PRIVATE_CONTENT,
   buildPayment,
@@ -136,4 +137,12 @@ const INPUT_BUILDERS = {
 export async function buildValidInput(operation, scenario, caller) {
   const input = await INPUT_BUILDERS[operation]?.(scenario, caller);
   return {...input, params: {...scenario.ids, ...input?.params}};
+}
+
+export async function callWithValidInput(scenario, caller, operation) {
+  return callOperation(
+    caller,
+    operation,
+    await buildValidInput(operation, scenario, caller),
+  );
 }
