@@ -23,17 +23,24 @@ export function openDatabase(
   return db;
 }
 
+/** Returns an accessor that calls `createValue` once per connection. */
+export function createPerConnection<Value>(
+  createValue: (db: Db) => Value,
+): (db: Db) => Value {
+  const values = new WeakMap<Db, Value>();
+  return db => {
+    let value = values.get(db);
+    if (value === undefined) {
+      value = createValue(db);
+      values.set(db, value);
+    }
+    return value;
+  };
+}
+
 /** Returns an accessor that compiles the statement once per connection. */
 export function prepareStatement<Statement>(
   buildQuery: (db: Db) => {prepare(): Statement},
 ): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
-  return db => {
-    let statement = statements.get(db);
-    if (statement === undefined) {
-      statement = buildQuery(db).prepare();
-      statements.set(db, statement);
-    }
-    return statement;
-  };
+  return createPerConnection(db => buildQuery(db).prepare());
 }

@@ -17,6 +17,11 @@ export function acceptConnections(
   const {socketServer} = context.realtime;
   const eventsByName = new Map(clientEvents.map(event => [event.name, event]));
 
+  // Nothing reads the upgrade request, which Engine.IO would retain for the socket's lifetime.
+  socketServer.engine.on('connection', (connection: {request: unknown}) => {
+    connection.request = null;
+  });
+
   socketServer.use((socket, next) => {
     try {
       socket.data = requireSession(context, socket.handshake.auth.token);

@@ -2,6 +2,9 @@ import {CITY_IDS, CURRENCIES, EVENT_CATEGORIES} from '@nightjar/domain';
 import {sql} from 'drizzle-orm';
 import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
+/** SQLite uses the partial index only for a query that repeats this expression. */
+export const isMultiDayEvent = sql`listed_until - starts_at > 24 * 60 * 60 * 1000`;
+
 export const events = sqliteTable(
   'events',
   {
@@ -37,6 +40,15 @@ export const events = sqliteTable(
       table.listedUntil,
       table.startsAt,
     ),
+    index('events_city_starts_at').on(
+      table.city,
+      table.startsAt,
+      table.id,
+      table.listedUntil,
+    ),
+    index('events_multi_day')
+      .on(table.city, table.startsAt, table.id, table.listedUntil)
+      .where(isMultiDayEvent),
     index('events_natural_key').on(
       table.startsAt,
       table.city,

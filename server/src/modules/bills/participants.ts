@@ -7,7 +7,7 @@ import {users} from '../../db/schema/users';
 import {createDuplicateIdError, requireCapacity} from '../../errors';
 import type {Created} from '../../http/schemas';
 import {requireMember} from '../memberships/authorization';
-import {listNightMemberships} from '../memberships/queries';
+import {listMemberIds} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
 import {listGuests} from './queries';
 import type {Guest} from './schemas';
@@ -15,7 +15,7 @@ import type {Guest} from './schemas';
 /** Everyone who can hold a share: members, former members and guests. */
 export function listParticipantIds(db: Db, nightId: string): string[] {
   return [
-    ...listNightMemberships(db, nightId).map(membership => membership.userId),
+    ...listMemberIds(db, nightId),
     ...listGuests(db, nightId).map(guest => guest.id),
   ];
 }

@@ -1,6 +1,7 @@
-import {and, eq, gt, like, lt, sql} from 'drizzle-orm';
+import {DAY_MS} from '@nightjar/domain';
+import {and, eq, gt, like, lt, lte, sql, type SQL} from 'drizzle-orm';
 import type {AppContext} from '../../context';
-import {events, type EventRow} from '../../db/schema/events';
+import {events, isMultiDayEvent, type EventRow} from '../../db/schema/events';
 import {slicePage} from '../../http/cursors';
 import {normalizeSearchText} from '../../searchText';
 import {formatInstant, formatNullableInstant} from '../../time';
@@ -17,23 +18,33 @@ export function listEvents(
   const {city, category, cursor, search = ''} = query;
   const {start, end} = getListingPeriod(query, clock.now());
   const searchWords = normalizeSearchText(search).split(' ').filter(Boolean);
-  const matchingRows = db
-    .select()
-    .from(events)
-    .where(
-      and(
-        eq(events.city, city),
-        gt(events.listedUntil, start),
-        lt(events.startsAt, end),
-        category && eq(events.category, category),
-        cursor &&
-          sql`(${events.startsAt}, ${events.id}) > (${cursor.time}, ${cursor.id})`,
-        ...searchWords.map(word => like(events.searchText, `%${word}%`)),
-      ),
-    )
-    .orderBy(events.startsAt, events.id)
-    .limit(PAGE_SIZE + 1)
-    .all();
+
+  function selectRows(...conditions: SQL[]): EventRow[] {
+    return db
+      .select()
+      .from(events)
+      .where(
+        and(
+          ...conditions,
+          eq(events.city, city),
+          gt(events.listedUntil, start),
+          lt(events.startsAt, end),
+          category && eq(events.category, category),
+          cursor &&
+            sql`(${events.startsAt}, ${events.id}) > (${cursor.time}, ${cursor.id})`,
+          ...searchWords.map(word => like(events.searchText, `%${word}%`)),
+        ),
+      )
+      .orderBy(events.startsAt, events.id)
+      .limit(PAGE_SIZE + 1)
+      .all();
+  }
+
+  // Only a multi-day event can have started a day before the period, so other past events are never read.
+  const matchingRows = [
+    ...selectRows(lte(events.startsAt, start - DAY_MS), isMultiDayEvent),
+    ...selectRows(gt(events.startsAt, start - DAY_MS)),
+  ];
   const {rows, nextCursor} = slicePage(matchingRows, PAGE_SIZE);
   return {events: rows.map(serializeEvent), nextCursor};
 }

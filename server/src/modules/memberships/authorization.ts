@@ -2,12 +2,7 @@ import type {UserContext} from '../../context';
 import type {Db} from '../../db/connection';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {ApiError} from '../../errors';
-import {
-  findMembership,
-  getNight,
-  isActive,
-  listNightMemberships,
-} from './queries';
+import {findMembership, getNight, isActive, listMemberIds} from './queries';
 
 export function requireMember(
   context: UserContext,
@@ -74,11 +69,7 @@ export function requireMemberIds(
   field: string,
   userIds: readonly string[],
 ): void {
-  requireIdsOfNight(
-    field,
-    userIds,
-    listNightMemberships(db, nightId).map(membership => membership.userId),
-  );
+  requireIdsOfNight(field, userIds, listMemberIds(db, nightId));
 }
 
 function createMembershipError(nightId: string): ApiError {

@@ -1,4 +1,4 @@
-import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, between, eq, getTableColumns, sql} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../db/connection';
 import {
   memberships,
@@ -28,12 +28,33 @@ const selectMembership = prepareStatement(db =>
 const selectUserMemberships = prepareStatement(db =>
   db.select().from(memberships).where(hasUserId),
 );
+const selectMemberIds = prepareStatement(db =>
+  db.select({userId: memberships.userId}).from(memberships).where(hasNightId),
+);
 const selectNightMemberships = prepareStatement(db =>
   db
     .select()
     .from(memberships)
     .where(hasNightId)
     .orderBy(memberships.joinedRevision),
+);
+
+const selectMembershipsWithNights = prepareStatement(db =>
+  db
+    .select({membership: memberships, night: nights})
+    .from(memberships)
+    .innerJoin(nights, eq(nights.id, memberships.nightId))
+    .where(
+      and(
+        hasUserId,
+        between(
+          nights.startsAt,
+          sql.placeholder('earliestStart'),
+          sql.placeholder('latestStart'),
+        ),
+      ),
+    )
+    .orderBy(nights.startsAt),
 );
 
 const selectMembers = prepareStatement(db =>
@@ -71,9 +92,29 @@ export function listUserMemberships(db: Db, userId: string): MembershipRow[] {
   return selectUserMemberships(db).all({userId});
 }
 
+/** Includes former memberships; earliest night first. */
+export function listMembershipsWithNights(
+  db: Db,
+  userId: string,
+  {earliestStart = 0, latestStart = Number.MAX_SAFE_INTEGER} = {},
+): {membership: MembershipRow; night: NightRow}[] {
+  return selectMembershipsWithNights(db).all({
+    userId,
+    earliestStart,
+    latestStart,
+  });
+}
+
 /** Includes former memberships; earliest member first. */
 export function listNightMemberships(db: Db, nightId: string): MembershipRow[] {
   return selectNightMemberships(db).all({nightId});
+}
+
+/** Includes former members; unordered. */
+export function listMemberIds(db: Db, nightId: string): string[] {
+  return selectMemberIds(db)
+    .all({nightId})
+    .map(row => row.userId);
 }
 
 /** `listNightMemberships` with each user's profile. */

@@ -11,12 +11,13 @@ import {
   isActive,
   listMembers,
   listUserMemberships,
+  type MemberRow,
 } from '../memberships/queries';
 import {countUnreadMessages} from '../messages/history';
-import {loadSettlement} from '../payments/settlement';
+import {getCachedSettlement} from '../payments/settlement';
 import {listRounds, listStops} from '../stops/queries';
 import {listUserNights} from './queries';
-import {nightSummarySchema, type Night, type NightPage} from './schemas';
+import type {Night, NightPage, NightSummary} from './schemas';
 import {
   serializeFormerMember,
   serializeMember,
@@ -26,8 +27,27 @@ import {
 const PAGE_SIZE = 30;
 
 export function getNightSnapshot(context: UserContext, nightId: string): Night {
+  const {db, userId, clock} = context;
   const membership = requireMember(context, nightId);
-  return buildSnapshot(context, getNight(context.db, nightId), membership);
+  const night = getNight(db, nightId);
+  const members = listMembers(db, nightId);
+  const {bills, guests, payments, transfers} = getCachedSettlement(
+    db,
+    night,
+    members,
+  );
+  return {
+    ...buildSummary(context, night, membership, members),
+    transfers,
+    guests,
+    payments,
+    bills: bills.filter(bill => isBillVisible(bill, userId)),
+    formerMembers: members
+      .filter(member => !isActive(member))
+      .map(serializeFormerMember),
+    invitedUserIds: listInviteeIds(db, nightId, clock.now()),
+    rounds: listRounds(db, nightId),
+  };
 }
 
 export function listNights(context: UserContext, cursor?: Cursor): NightPage {
@@ -35,11 +55,19 @@ export function listNights(context: UserContext, cursor?: Cursor): NightPage {
     listUserNights(context.db, context.userId, PAGE_SIZE + 1, cursor),
     PAGE_SIZE,
   );
-  // Parsing strips the fields that a summary lacks.
   return {
-    nights: rows.map(night =>
-      nightSummarySchema.parse(getNightSnapshot(context, night.id)),
-    ),
+    nights: rows.map(night => {
+      const members = listMembers(context.db, night.id);
+      return {
+        ...buildSummary(
+          context,
+          night,
+          requireMember(context, night.id),
+          members,
+        ),
+        transfers: getCachedSettlement(context.db, night, members).transfers,
+      };
+    }),
     nextCursor,
   };
 }
@@ -54,30 +82,22 @@ export function listFormerNights(context: UserContext): Night[] {
     .filter(night => night.transfers.length > 0 || night.payments.length > 0);
 }
 
-function buildSnapshot(
+/** These fields depend on the viewer or the clock, so they are never cached. */
+function buildSummary(
   {db, userId, clock}: UserContext,
   night: NightRow,
   membership: MembershipRow,
-): Night {
-  const now = clock.now();
-  const members = listMembers(db, night.id);
+  members: MemberRow[],
+): Omit<NightSummary, 'transfers'> {
   const blockedIds = listBlockedPairIds(db, userId);
-  const settlement = loadSettlement(db, night.id, members);
   return {
-    ...serializeNightFields(night, now),
-    ...settlement,
-    bills: settlement.bills.filter(bill => isBillVisible(bill, userId)),
+    ...serializeNightFields(night, clock.now()),
     members: members
       .filter(isActive)
       .map(member =>
         serializeMember(member, night.hostId, blockedIds.has(member.userId)),
       ),
-    formerMembers: members
-      .filter(member => !isActive(member))
-      .map(serializeFormerMember),
-    invitedUserIds: listInviteeIds(db, night.id, now),
     stops: listStops(db, night.id, userId),
-    rounds: listRounds(db, night.id),
     unreadCount: countUnreadMessages(db, membership, blockedIds),
   };
 }
@@ -88,7 +108,7 @@ function buildFormerMemberSnapshot(
   night: NightRow,
 ): Night {
   const members = listMembers(db, night.id);
-  const settlement = loadSettlement(db, night.id, members);
+  const settlement = getCachedSettlement(db, night, members);
   const transfers = settlement.transfers.filter(transfer =>
     isParty(transfer, userId),
   );

@@ -8,7 +8,7 @@ import {
   listNotifications,
   NOTIFICATION_LIFETIME_MS,
   updatePushToken,
-  upsertNotification,
+  upsertNotifications,
 } from './queries';
 import {
   notificationEvent,
@@ -27,6 +27,12 @@ type PushDependencies = Pick<
   'db' | 'commitQueue' | 'clock' | 'realtime'
 >;
 
+interface QueuedBroadcast {
+  /** Grows until the write runs. */
+  userIds: string[];
+  completion: Promise<void>;
+}
+
 const getPushRoom = (userId: string): string => `push:${userId}`;
 
 /** Stores each notification and delivers it to the user's registered devices over Socket.IO. */
@@ -36,6 +42,34 @@ export function createSocketPushService({
   clock,
   realtime,
 }: PushDependencies): PushService {
+  // A night's members are sent the same payload object, so they share one write and one broadcast.
+  const queuedBroadcasts = new WeakMap<PushPayload, QueuedBroadcast>();
+
+  async function broadcastNotification(
+    userIds: string[],
+    payload: PushPayload,
+  ): Promise<void> {
+    const collapseKey = getCollapseKey(payload);
+    const createdAt = clock.now();
+    await commitQueue.enqueueWrite(() => {
+      queuedBroadcasts.delete(payload);
+      upsertNotifications(db, userIds, {
+        collapseKey,
+        createdAt,
+        actorId: payload.actor.userId,
+        payload: JSON.stringify(payload),
+      });
+    });
+    const notification: Notification = {
+      collapseKey,
+      createdAt: formatInstant(createdAt),
+      payload,
+    };
+    realtime.socketServer
+      .to(userIds.map(getPushRoom))
+      .emit(notificationEvent.name, notification);
+  }
+
   return {
     async register(token, {sessionId, userId}) {
       await commitQueue.enqueueWrite(() =>
@@ -46,26 +80,16 @@ export function createSocketPushService({
         .socketsJoin(getPushRoom(userId));
     },
 
-    async send(userId, payload) {
-      const collapseKey = getCollapseKey(payload);
-      const createdAt = clock.now();
-      await commitQueue.enqueueWrite(() =>
-        upsertNotification(db, {
-          userId,
-          collapseKey,
-          createdAt,
-          actorId: payload.actor.userId,
-          payload: JSON.stringify(payload),
-        }),
-      );
-      const notification: Notification = {
-        collapseKey,
-        createdAt: formatInstant(createdAt),
-        payload,
-      };
-      realtime.socketServer
-        .to(getPushRoom(userId))
-        .emit(notificationEvent.name, notification);
+    send(userId, payload) {
+      const queuedBroadcast = queuedBroadcasts.get(payload);
+      if (queuedBroadcast !== undefined) {
+        queuedBroadcast.userIds.push(userId);
+        return queuedBroadcast.completion;
+      }
+      const userIds = [userId];
+      const completion = broadcastNotification(userIds, payload);
+      queuedBroadcasts.set(payload, {userIds, completion});
+      return completion;
     },
   };
 }

@@ -82,11 +82,14 @@ export function listNightRecipients(db: Db, nightId: string): Recipient[] {
   return selectNightRecipients(db).all({nightId});
 }
 
-export function upsertNotification(
+export function upsertNotifications(
   db: Db,
-  notification: NotificationRow,
+  userIds: string[],
+  notification: Omit<NotificationRow, 'userId'>,
 ): void {
-  upsertStatement(db).run(notification);
+  for (const userId of userIds) {
+    upsertStatement(db).run({userId, ...notification});
+  }
 }
 
 export function listNotifications(

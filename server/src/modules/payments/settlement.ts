@@ -1,6 +1,13 @@
-import {computeSettlement, isParty, type Transfer} from '@nightjar/domain';
+import {
+  computeSettlement,
+  isParty,
+  sumAmounts,
+  type Transfer,
+} from '@nightjar/domain';
+import {LRUCache} from 'lru-cache';
 import {groupBy} from '../../collections';
-import type {Db} from '../../db/connection';
+import {createPerConnection, type Db} from '../../db/connection';
+import type {NightRow} from '../../db/schema/nights';
 import {formatInstant} from '../../time';
 import {
   listBills,
@@ -11,7 +18,7 @@ import {
 import type {Bill, Guest} from '../bills/schemas';
 import {
   listMembers,
-  listUserMemberships,
+  listMembershipsWithNights,
   type MemberRow,
 } from '../memberships/queries';
 import {getPhotoUrl} from '../photos/storage';
@@ -24,6 +31,46 @@ export interface NightSettlement {
   guests: Guest[];
   payments: Payment[];
   transfers: Transfer[];
+}
+
+interface CacheEntry {
+  version: string;
+  settlement: NightSettlement;
+}
+
+/** Bills, shares, items, claims and so on; about 20 MB. */
+const MAX_CACHED_RECORD_COUNT = 100_000;
+
+const getCache = createPerConnection(
+  () =>
+    new LRUCache<string, CacheEntry>({
+      maxSize: MAX_CACHED_RECORD_COUNT,
+      sizeCalculation: ({settlement}) => 1 + countRecords(settlement),
+    }),
+);
+
+/** `loadSettlement`, once per revision. The result is shared between viewers and must not be mutated. */
+export function getCachedSettlement(
+  db: Db,
+  night: NightRow,
+  members?: MemberRow[],
+): NightSettlement {
+  // A night that was deleted with its host's account can be created again under the same id.
+  const version = `${night.hostId}:${night.revision}`;
+  const entry = getCache(db).get(night.id);
+  if (entry?.version === version) {
+    return entry.settlement;
+  }
+  const settlement = loadSettlement(
+    db,
+    night.id,
+    members ?? listMembers(db, night.id),
+  );
+  // After a rollback, another write would reuse the revision.
+  if (!db.$client.inTransaction) {
+    getCache(db).set(night.id, {version, settlement});
+  }
+  return settlement;
 }
 
 export function loadSettlement(
@@ -55,12 +102,29 @@ export function loadSettlement(
 
 /** The user's open transfers in all nights, former ones included. */
 export function listUserTransfers(db: Db, userId: string): Transfer[] {
-  return listUserMemberships(db, userId)
-    .flatMap(
-      ({nightId}) =>
-        loadSettlement(db, nightId, listMembers(db, nightId)).transfers,
-    )
+  return listMembershipsWithNights(db, userId)
+    .flatMap(({night}) => getCachedSettlement(db, night).transfers)
     .filter(transfer => isParty(transfer, userId));
+}
+
+function countRecords({
+  bills,
+  guests,
+  payments,
+  transfers,
+}: NightSettlement): number {
+  const lists = [
+    bills,
+    guests,
+    payments,
+    transfers,
+    ...bills.flatMap(({shares, items}) => [
+      shares,
+      items,
+      ...items.map(item => item.claimedBy),
+    ]),
+  ];
+  return sumAmounts(lists.map(list => list.length));
 }
 
 function loadBills(

@@ -1,5 +1,7 @@
+import {tzOffset} from '@date-fns/tz';
 import {
   CITIES,
+  MINUTE_MS,
   computeSpending,
   getAttendeeIds,
   getNightState,
@@ -10,19 +12,14 @@ import type {UserContext, WriteContext} from '../../context';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {monthStats} from '../../db/schema/stats';
 import {dayjs, formatInstant, formatNullableInstant} from '../../time';
-import {
-  getNight,
-  listMembers,
-  listUserMemberships,
-} from '../memberships/queries';
-import {loadSettlement} from '../payments/settlement';
+import {listMembershipsWithNights} from '../memberships/queries';
+import {getCachedSettlement} from '../payments/settlement';
 import {listRounds, listStops} from '../stops/queries';
 import type {MonthStats, NightStats} from './schemas';
 
-export function getNightMonth(night: NightRow): string {
-  return dayjs(night.startsAt)
-    .tz(CITIES[night.city].timeZone)
-    .format('YYYY-MM');
+export function getNightMonth({city, startsAt}: NightRow): string {
+  const offsetMinutes = tzOffset(CITIES[city].timeZone, new Date(startsAt));
+  return dayjs.utc(startsAt + offsetMinutes * MINUTE_MS).format('YYYY-MM');
 }
 
 /** Rewrites the caller's row from the source rows, so it is never stale when read. No function takes another user's id. */
@@ -48,10 +45,13 @@ export function computeMonthStats(
   month: string,
 ): MonthStats {
   const {db, userId} = context;
-  const nightStats = listUserMemberships(db, userId)
-    .map(membership => ({membership, night: getNight(db, membership.nightId)}))
+  const monthStart = dayjs.utc(month);
+  // A day on either side covers every city's UTC offset.
+  const nightStats = listMembershipsWithNights(db, userId, {
+    earliestStart: monthStart.subtract(1, 'day').valueOf(),
+    latestStart: monthStart.add(1, 'month').add(1, 'day').valueOf(),
+  })
     .filter(({night}) => getNightMonth(night) === month)
-    .sort((left, right) => left.night.startsAt - right.night.startsAt)
     .map(({night, membership}) => computeNightStats(context, night, membership))
     .filter(
       night =>
@@ -88,7 +88,7 @@ function computeNightStats(
       stop.ownDrinks ??
       (getAttendeeIds(stop, [member]).includes(userId) ? stop.drinks : 0),
   );
-  const {bills} = loadSettlement(db, id, listMembers(db, id));
+  const {bills} = getCachedSettlement(db, night);
   return {
     id,
     title,

@@ -5,12 +5,46 @@ import {memberships, nights} from '../../db/schema/nights';
 import {users, type UserRow} from '../../db/schema/users';
 import {requireFound} from '../../errors';
 
+type CrewUser = Pick<UserRow, 'id' | 'displayName' | 'photoId' | 'deletedAt'>;
+
 const selectUser = prepareStatement(db =>
   db
     .select()
     .from(users)
     .where(eq(users.id, sql.placeholder('userId'))),
 );
+
+const selectCrewUsers = prepareStatement(db => {
+  const ownMemberships = alias(memberships, 'own_memberships');
+  const crew = db
+    .select({
+      userId: memberships.userId,
+      lastStartsAt: max(nights.startsAt).as('last_starts_at'),
+    })
+    .from(ownMemberships)
+    .innerJoin(nights, eq(nights.id, ownMemberships.nightId))
+    .innerJoin(memberships, eq(memberships.nightId, ownMemberships.nightId))
+    .where(
+      and(
+        eq(ownMemberships.userId, sql.placeholder('userId')),
+        ne(ownMemberships.status, 'removed'),
+        ne(memberships.status, 'removed'),
+        ne(memberships.userId, ownMemberships.userId),
+      ),
+    )
+    .groupBy(memberships.userId)
+    .as('crew');
+  return db
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      photoId: users.photoId,
+      deletedAt: users.deletedAt,
+    })
+    .from(crew)
+    .innerJoin(users, eq(users.id, crew.userId))
+    .orderBy(desc(crew.lastStartsAt), users.displayName);
+});
 
 export function getUser(db: Db, userId: string): UserRow {
   return requireFound(selectUser(db).get({userId}), 'userId', userId);
@@ -21,7 +55,8 @@ export function findUserByEmail(db: Db, email: string): UserRow | undefined {
 }
 
 export function insertUser(db: Db, user: typeof users.$inferInsert): UserRow {
-  return db.insert(users).values(user).returning().get();
+  db.insert(users).values(user).run();
+  return getUser(db, user.id);
 }
 
 export function updateUser(
@@ -35,24 +70,6 @@ export function updateUser(
 }
 
 /** Users who have shared a night with `userId`, latest night first. A night that either was removed from does not count. */
-export function listCrewUsers(db: Db, userId: string): UserRow[] {
-  const ownMemberships = alias(memberships, 'own_memberships');
-  return db
-    .select({user: users})
-    .from(ownMemberships)
-    .innerJoin(memberships, eq(memberships.nightId, ownMemberships.nightId))
-    .innerJoin(nights, eq(nights.id, ownMemberships.nightId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(ownMemberships.userId, userId),
-        ne(ownMemberships.status, 'removed'),
-        ne(memberships.status, 'removed'),
-        ne(users.id, userId),
-      ),
-    )
-    .groupBy(memberships.userId)
-    .orderBy(desc(max(nights.startsAt)), users.displayName)
-    .all()
-    .map(row => row.user);
+export function listCrewUsers(db: Db, userId: string): CrewUser[] {
+  return selectCrewUsers(db).all({userId});
 }

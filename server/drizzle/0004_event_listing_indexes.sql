@@ -1,0 +1,2 @@
+CREATE INDEX `events_city_starts_at` ON `events` (`city`,`starts_at`,`id`,`listed_until`);--> statement-breakpoint
+CREATE INDEX `events_multi_day` ON `events` (`city`,`starts_at`,`id`,`listed_until`) WHERE listed_until - starts_at > 24 * 60 * 60 * 1000;
