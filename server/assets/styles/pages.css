@@ -44,7 +44,7 @@ main.poster-card {
 .poster-card > img {
   display: block;
   width: 100%;
-  aspect-ratio: 8/5;
+  aspect-ratio: 5/3;
   max-height: 30vh;
   object-fit: cover;
 }

@@ -4,7 +4,6 @@ import {readDataDirectory} from '../config';
 import {createCommitQueue} from '../db/commitQueue';
 import {openDatabase} from '../db/connection';
 import {parseInput} from '../errors';
-import {splitIntoBatches} from '../modules/eventImports/batches';
 import {readEventFile} from '../modules/eventImports/readEventFile';
 import {
   importOptionsSchema,
@@ -14,6 +13,7 @@ import {
 import {upsertEventBatches} from '../modules/eventImports/upsert';
 import type {CityEvent} from '../modules/events/schemas';
 import {formatLocalDate} from '../modules/events/wallTime';
+import {splitIntoBatches} from '../modules/venues/import/batches';
 import {formatInstant, formatNullableInstant} from '../time';
 
 const USAGE = `Usage: npm run import:events -- FILE --city CITY [--from YYYY-MM-DD] [--dry-run]
@@ -61,7 +61,7 @@ function parseArguments(): {
 }
 
 function printEvents(events: ImportedEvent[]): void {
-  const apiEvents: CityEvent[] = events.map(event => ({
+  const apiEvents: Omit<CityEvent, 'listedUntil'>[] = events.map(event => ({
     ...event,
     startsAt: formatInstant(event.startsAt),
     endsAt: formatNullableInstant(event.endsAt),

@@ -97,6 +97,27 @@ it('keeps the id of a moved occurrence', async () => {
   );
 });
 
+it.each([
+  ['jazz@example.com', 1],
+  ['7', 2],
+])(
+  'gives two files with the UID %s %i distinct ids',
+  async (uid, expectedCount) => {
+    const readId = async start => {
+      const calendar = buildCalendar(`DTSTART:${start}`).replace(
+        'jazz@example.com',
+        uid,
+      );
+      return (await readEvents(calendar)).events[0].id;
+    };
+    const ids = [
+      await readId('20270319T200000'),
+      await readId('20270320T200000'),
+    ];
+    expect(new Set(ids).size).toBe(expectedCount);
+  },
+);
+
 it('reads the venue from LOCATION and GEO', async () => {
   const {events} = await readEvents(
     buildCalendar(

@@ -18,6 +18,10 @@ import type {ImportOptions, Source, SourceRecord} from './schemas';
 const EXPANSION_DAYS = 180;
 const FLOATING_TIME_PATTERN =
   /^(DTSTART|DTEND|EXDATE|RECURRENCE-ID)(?:;VALUE=DATE-TIME)?:(?=\d{8}T\d{6}(?!Z))/gm;
+
+/** A UID such as `7` is not unique across publishers, whatever RFC 5545 requires. */
+const GLOBAL_UID_PATTERN = /@|.{16}/;
+
 const geoSchema = z.object({lat: z.number(), lon: z.number()});
 
 interface Occurrence {
@@ -97,12 +101,15 @@ function readEvent(
     const occurrences: Occurrence[] = event.rrule
       ? ical.expandRecurringEvent(event, {...range, expandOngoing: true})
       : listSingleOccurrences(event);
+    const idField = GLOBAL_UID_PATTERN.test(event.uid)
+      ? 'globalId'
+      : 'publisherId';
     const isSeries =
       event.rrule !== undefined || event.recurrenceid !== undefined;
     return occurrences.map(occurrence => ({
       label,
       fields: {...readDetails(occurrence.event), ...readSchedule(occurrence)},
-      globalId:
+      [idField]:
         event.uid &&
         (isSeries ? `${event.uid} ${getRecurrenceId(occurrence)}` : event.uid),
       rejectionReason:

@@ -10,7 +10,7 @@ import {
   formatLocalDate,
   formatLocalTime,
 } from '../events/wallTime';
-import {splitIntoBatches} from './batches';
+import {splitIntoBatches} from '../venues/import/batches';
 import type {ImportedEvent, Rejection} from './schemas';
 
 const HEADERS = [

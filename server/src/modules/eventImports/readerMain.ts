@@ -1,6 +1,6 @@
 // Entry point of the child process that `withReaderProcess` starts.
 import {ApiError} from '../../errors';
-import {splitIntoBatches} from './batches';
+import {splitIntoBatches} from '../venues/import/batches';
 import type {ReaderRequest, ReadReply, ReadRequest} from './readerProcess';
 import {readEventFile} from './readEventFile';
 
@@ -21,8 +21,8 @@ async function readPreview({
       filePath,
       options,
     );
-    pendingBatches.events = splitIntoBatches(events);
-    pendingBatches.rejections = splitIntoBatches(rejections);
+    pendingBatches.events = [...splitIntoBatches(events)];
+    pendingBatches.rejections = [...splitIntoBatches(rejections)];
     return {
       preview: {
         ...summary,

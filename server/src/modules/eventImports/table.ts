@@ -14,9 +14,6 @@ import {
 const HEADER_SEARCH_ROW_COUNT = 30;
 const COORDINATE_PATTERN = /[-−]?\d+[.,]\d+/g;
 
-/** A short number is a row number, which the next file reuses for another event. */
-const ROW_NUMBER_PATTERN = /^\d{0,4}$/;
-
 /** Reads the sheet whose header names the most fields. */
 export function readTable(
   sheets: string[][][],
@@ -76,5 +73,5 @@ function readRow(
       fields.coordinates,
     ];
   }
-  return {fields, publisherId: fields.id?.replace(ROW_NUMBER_PATTERN, '')};
+  return {fields, publisherId: fields.id};
 }

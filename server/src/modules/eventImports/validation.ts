@@ -17,6 +17,9 @@ import {guessCategory} from './categories';
 import type {EventImport, ImportOptions, Source, SourceRecord} from './schemas';
 import {unescapeHtml} from './unescapeHtml';
 
+/** A short number is a row number, which the next file reuses for another event. */
+const ROW_NUMBER_PATTERN = /^\d{1,4}$/;
+
 export function validateSource(
   {records, table}: Source,
   options: ImportOptions,
@@ -132,7 +135,7 @@ function resolvePublisherId(
   publisherId: string | undefined,
   {city, venueName}: EventValues,
 ): string | undefined {
-  if (!publisherId) {
+  if (!publisherId || ROW_NUMBER_PATTERN.test(publisherId)) {
     return undefined;
   }
   return z.regexes.guid.test(publisherId)
