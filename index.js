@@ -1,8 +1,8 @@
+import './src/services/native/polyfills';
+
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
-import 'react-native-get-random-values';
 import App from './App';
 import {name as appName} from './app.json';
 import {createBackend} from './src/services/backend';

@@ -57,13 +57,13 @@ export function buildReminders(
   ) {
     return [];
   }
-  const startsAt = Date.parse(night.startsAt);
-  const startTime = Date.parse(night.startedAt ?? night.startsAt);
+  const scheduledStartTime = Date.parse(night.startsAt);
+  const actualStartTime = Date.parse(night.startedAt ?? night.startsAt);
   const endTime = getNightEndTime({
-    startsAt,
+    startsAt: scheduledStartTime,
     endedAt: night.endedAt === null ? null : Date.parse(night.endedAt),
   });
-  const nextMorning = convertToWallClock(city, startTime)
+  const nextMorning = convertToWallClock(city, actualStartTime)
     .subtract(DAY_START_HOUR, 'hour')
     .add(1, 'day')
     .startOf('day')
@@ -73,25 +73,25 @@ export function buildReminders(
   const candidates = [
     {
       kind: 'start',
-      isDue: night.state === 'planning',
-      time: startsAt - HOUR_MS,
+      isEnabled: night.state === 'planning',
+      time: scheduledStartTime - HOUR_MS,
       screen: undefined,
     },
     {
       kind: 'home',
-      isDue: isGoing && member.homeAt === null,
-      time: Math.min(startTime + HOME_CHECK_DELAY_MS, endTime + HOUR_MS),
+      isEnabled: isGoing && member.homeAt === null,
+      time: Math.min(actualStartTime + HOME_CHECK_DELAY_MS, endTime + HOUR_MS),
       screen: 'Rides',
     },
     {
       kind: 'recap',
-      isDue: isGoing,
+      isEnabled: isGoing,
       time: Math.max(endTime, convertFromWallClock(city, nextMorning)),
       screen: 'Recap',
     },
   ] as const;
   return candidates
-    .filter(candidate => candidate.isDue)
+    .filter(candidate => candidate.isEnabled)
     .map(({kind, time, screen}) => ({
       id: `${night.id}:reminder:${kind}`,
       time,

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {DiscoverScreen} from '../components/Discover/DiscoverScreen';
 import {MapScreen} from '../components/Map/MapScreen';
 import {NightsScreen} from '../components/Nights/NightsScreen';
@@ -25,6 +25,9 @@ import {radii, spacing} from '../theme/tokens';
 import type {TabParamList} from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+/** The home indicator fills only part of its inset; Android's navigation bar fills all of it. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 const TABS: {
   name: keyof TabParamList;
@@ -71,7 +74,7 @@ function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
       role="tablist"
       style={[
         styles.bar,
-        {paddingBottom: Math.max(insets.bottom - spacing.sm, 0)},
+        {paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 0)},
       ]}>
       {TABS.map(({name, icon}, index) => {
         const isSelected = index === state.index;

@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import {useSheet} from '../components/shared';
 import {usePreferences} from '../context/PreferencesContext';
 import {useServices} from '../context/ServicesContext';
 import {useRequiredContext} from '../context/useRequiredContext';
@@ -13,21 +14,33 @@ import {useStore} from '../context/useStore';
 import {Store} from '../services/storage/Store';
 import {parseLink, type AppLink} from '../utils/parseLink';
 
-const LinkContext = createContext<Store<AppLink | null> | null>(null);
+/** A destination that was opened while signed out outlasts the sign-in link that follows it. */
+interface LinkStores {
+  signIn: Store<AppLink | null>;
+  destination: Store<AppLink | null>;
+}
+
+const LinkContext = createContext<LinkStores | null>(null);
 
 /** Holds an opened link until a navigator that can show it is mounted. */
 export function IncomingLinkProvider({children}: PropsWithChildren): ReactNode {
   const {links, notifier} = useServices();
   const [, updatePreferences] = usePreferences();
-  const [store] = useState(() => new Store<AppLink | null>(null));
+  const [stores] = useState<LinkStores>(() => ({
+    signIn: new Store<AppLink | null>(null),
+    destination: new Store<AppLink | null>(null),
+  }));
 
   useEffect(() => {
     function handleUrl(url: string): void {
       const link = parseLink(url);
       if (link?.type === 'invite') {
         updatePreferences({pendingInviteCode: link.code});
-      } else {
-        store.setValue(link);
+        stores.destination.setValue({type: 'invites'});
+      } else if (link?.type === 'signIn') {
+        stores.signIn.setValue(link);
+      } else if (link !== null) {
+        stores.destination.setValue(link);
       }
     }
     const subscriptions = [
@@ -35,35 +48,45 @@ export function IncomingLinkProvider({children}: PropsWithChildren): ReactNode {
       notifier.subscribeToTaps(handleUrl),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [links, notifier, store, updatePreferences]);
+  }, [links, notifier, stores, updatePreferences]);
 
-  return <LinkContext value={store}>{children}</LinkContext>;
+  return <LinkContext value={stores}>{children}</LinkContext>;
+}
+
+/** Returns each opened link for one render. */
+function useIncomingLink(kind: keyof LinkStores): AppLink | null {
+  const store = useRequiredContext(LinkContext, 'IncomingLinkProvider')[kind];
+  const link = useStore(store);
+  useEffect(() => store.setValue(null), [link, store]);
+  return link;
 }
 
 export function useSignInLink(): void {
   const navigation = useNavigation();
-  const store = useRequiredContext(LinkContext, 'IncomingLinkProvider');
-  const link = useStore(store);
+  const link = useIncomingLink('signIn');
   useEffect(() => {
     if (link?.type === 'signIn') {
-      store.setValue(null);
       navigation.navigate(
         'Code',
         {email: link.email, code: link.code},
         {merge: true},
       );
     }
-  }, [link, navigation, store]);
+  }, [link, navigation]);
 }
 
 export function useSignedInLinks(): void {
   const navigation = useNavigation();
   const [{pendingInviteCode}] = usePreferences();
-  const store = useRequiredContext(LinkContext, 'IncomingLinkProvider');
-  const link = useStore(store);
+  const {closeSheet} = useSheet();
+  const link = useIncomingLink('destination');
+  // Discards sign-in links, which would otherwise open after the next sign-out.
+  useIncomingLink('signIn');
 
   useEffect(() => {
-    store.setValue(null);
+    if (link !== null) {
+      closeSheet();
+    }
     if (link?.type === 'invites') {
       navigation.navigate('InviteInbox');
     } else if (link?.type === 'night') {
@@ -75,7 +98,7 @@ export function useSignedInLinks(): void {
         navigation.navigate(screen, {nightId});
       }
     }
-  }, [link, navigation, store]);
+  }, [link, navigation, closeSheet]);
 
   useEffect(() => {
     if (pendingInviteCode !== null) {

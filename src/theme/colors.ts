@@ -6,6 +6,7 @@ const sharedColors = {
   onAccent: '#0B1F14',
   warningFill: '#F1C40F',
   accentTint: '#2ECC7124',
+  textSelection: '#2ECC7155',
   warningTint: '#F1C40F24',
   dangerTint: '#FF6B6B1A',
   onAvatar: '#121212',

@@ -40,3 +40,13 @@ export function listGoingMembers<Member extends {rsvp: Rsvp}>(night: {
 export function getUserIds(persons: {userId: string}[]): string[] {
   return persons.map(person => person.userId);
 }
+
+export function sortUserFirst<Row extends {userId: string}>(
+  rows: Row[],
+  userId: string,
+): Row[] {
+  return [...rows].sort(
+    (left, right) =>
+      Number(right.userId === userId) - Number(left.userId === userId),
+  );
+}

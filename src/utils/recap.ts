@@ -8,6 +8,8 @@ import {
   type Currency,
   type Money,
 } from '@nightjar/domain';
+import {removeDuplicates} from './collections';
+import {getUserIds} from './nights';
 
 interface RecapSource {
   hostId: string;
@@ -87,12 +89,8 @@ function awardTitle(
   return {
     kind,
     value,
-    userIds: [
-      ...new Set(
-        scores
-          .filter(score => score.value === value)
-          .map(score => score.userId),
-      ),
-    ],
+    userIds: removeDuplicates(
+      getUserIds(scores.filter(score => score.value === value)),
+    ),
   };
 }

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +16,7 @@ import {
   Screen,
   ScrollBody,
   TextButton,
+  useFormExit,
   useSheet,
 } from '../shared';
 import {AmountFields} from './editor/AmountFields';
@@ -44,7 +45,8 @@ function BillEditor({
 }): ReactNode {
   const {t, i18n} = useTranslation();
   const {clock} = useServices();
-  const {userId} = useSession();
+  const navigation = useNavigation();
+  const {outbox, userId} = useSession();
   const [bill] = useState(() =>
     'billId' in params
       ? night.bills.find(({id}) => id === params.billId)
@@ -58,11 +60,20 @@ function BillEditor({
       : buildNewBillValues(night, userId, hasItems, clock.now()),
   );
   const form = useForm({defaultValues});
+  const exitForm = useFormExit(form.formState.isDirty);
   const saveBill = useSaveBill(form, {
     nightId: night.id,
-    billId: bill?.id,
-    hasUnsavedEdits: form.formState.isDirty,
+    initialBill: bill,
+    exitForm,
   });
+
+  function deleteBill(billId: string): void {
+    exitForm(() => {
+      outbox.enqueue('deleteBill', {nightId: night.id, billId});
+      // Leaves the editor and the bill's own screen.
+      navigation.dispatch(StackActions.pop(2));
+    });
+  }
 
   return (
     <FormProvider {...form}>
@@ -72,7 +83,7 @@ function BillEditor({
           title={t(bill ? 'billEditor.editTitle' : 'billEditor.newTitle')}
           subtitle={getNightTitle(t, night)}
           trailing={
-            bill && <DeleteBillButton nightId={night.id} billId={bill.id} />
+            bill && <DeleteBillButton onDelete={() => deleteBill(bill.id)} />
           }
         />
         <ScrollBody>
@@ -100,22 +111,9 @@ function BillEditor({
   );
 }
 
-function DeleteBillButton({
-  nightId,
-  billId,
-}: {
-  nightId: string;
-  billId: string;
-}): ReactNode {
+function DeleteBillButton({onDelete}: {onDelete: () => void}): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {outbox} = useSession();
   const {openSheet} = useSheet();
-
-  function deleteBill(): void {
-    outbox.enqueue('deleteBill', {nightId, billId});
-    navigation.navigate('Bills', {nightId}, {pop: true});
-  }
 
   return (
     <IconButton
@@ -128,7 +126,7 @@ function DeleteBillButton({
             title={t('billEditor.deleteTitle')}
             message={t('billEditor.deleteMessage')}
             confirmLabel={t('billEditor.delete')}
-            onConfirm={deleteBill}
+            onConfirm={onDelete}
           />,
         )
       }

@@ -24,7 +24,7 @@ export function BillItems({
   const breakdown = useBreakdown(bill, computeSubtotal(bill.items), bill.total);
   const {nightId, id: billId} = bill;
 
-  const toggleClaim = useCallback(
+  const setOwnClaim = useCallback(
     (itemId: string, isClaimed: boolean) =>
       outbox.enqueue('setClaim', {nightId, billId, itemId, userId, isClaimed}),
     [outbox, nightId, billId, userId],
@@ -48,7 +48,7 @@ export function BillItems({
             participants={participants}
             isClaimed={item.claimedBy.includes(userId)}
             isPending={night.pendingIds.has(item.id)}
-            onToggle={toggleClaim}
+            onToggle={setOwnClaim}
             onOpen={openItem}
           />
         ))}

@@ -5,6 +5,7 @@ import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {useParticipants} from '../../hooks/useParticipants';
 import type {Bill, Night, Share} from '../../services/api/generated';
 import {removeDuplicates} from '../../utils/collections';
+import {sortUserFirst} from '../../utils/nights';
 import {PersonGrid, PersonTile} from '../Members/PersonTile';
 import {
   Column,
@@ -31,10 +32,7 @@ export function BillShares({
   const {userId} = useSession();
   const {getParticipant, getLabel} = useParticipants(night);
   const {formatMoney} = useMoneyFormat();
-  const shares = [...bill.shares].sort(
-    (left, right) =>
-      Number(right.userId === userId) - Number(left.userId === userId),
-  );
+  const shares = sortUserFirst(bill.shares, userId);
   const amountLength = Math.max(
     6,
     ...shares.map(share => formatMoney(share.amount, bill.currency).length),

@@ -7,66 +7,15 @@ import type {NightView} from '../../hooks/useNight';
 import {useParticipants} from '../../hooks/useParticipants';
 import {usePayments} from '../../hooks/usePayments';
 import {joinDetails} from '../../i18n/labels';
-import type {Payment, Transfer} from '../../services/api/generated';
+import type {Payment} from '../../services/api/generated';
 import {
   AvatarStack,
   Icon,
   ListCard,
   ListRow,
   Section,
-  Text,
   TextButton,
 } from '../shared';
-
-export function getTransferKey({
-  senderId,
-  recipientId,
-  currency,
-}: Transfer): string {
-  return `${senderId}:${recipientId}:${currency}`;
-}
-
-/** Open transfers between other people. */
-export function CrewTransferList({
-  night,
-  transfers,
-}: {
-  night: NightView;
-  transfers: Transfer[];
-}): ReactNode {
-  const {t} = useTranslation();
-  const {getParticipant, getLabel} = useParticipants(night);
-  const {formatMoney} = useMoneyFormat();
-  return (
-    <Section title={t('settle.restOfCrew')}>
-      <ListCard>
-        {transfers.map(transfer => (
-          <ListRow
-            key={getTransferKey(transfer)}
-            leading={
-              <AvatarStack
-                size={32}
-                persons={[transfer.senderId, transfer.recipientId].map(
-                  getParticipant,
-                )}
-              />
-            }
-            title={t('settle.owes', {
-              sender: getLabel(transfer.senderId),
-              recipient: getLabel(transfer.recipientId),
-            })}
-            subtitle={t('settle.notSettled')}
-            trailing={
-              <Text variant="strong" isNumeric>
-                {formatMoney(transfer.amount, transfer.currency)}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-    </Section>
-  );
-}
 
 export function PaymentList({night}: {night: NightView}): ReactNode {
   const {t} = useTranslation();

@@ -22,7 +22,8 @@ import {
   Text,
 } from '../shared';
 import {BillList} from './BillList';
-import {CrewTransferList, getTransferKey, PaymentList} from './PaymentList';
+import {CrewTransferList, getTransferKey} from './CrewTransferList';
+import {PaymentList} from './PaymentList';
 import {TransferCard} from './TransferCard';
 
 export function SettleUpScreen({route}: ScreenProps<'SettleUp'>): ReactNode {
@@ -47,9 +48,9 @@ function Settlement({night}: {night: NightView}): ReactNode {
   const crewTransfers = night.transfers.filter(
     transfer => !isParty(transfer, userId),
   );
-  const openBills = night.bills.filter(bill => bill.state !== 'draft');
+  const nonDraftBills = night.bills.filter(bill => bill.state !== 'draft');
   const unclaimedAmount = formatTotals(
-    openBills.map(bill => ({
+    nonDraftBills.map(bill => ({
       amount: bill.unclaimedAmount,
       currency: bill.currency,
     })),
@@ -81,7 +82,7 @@ function Settlement({night}: {night: NightView}): ReactNode {
               </Text>
             </GradientCard>
           )}
-          {ownTransfers.length > 0 && openBills.length > 1 && (
+          {ownTransfers.length > 0 && nonDraftBills.length > 1 && (
             <Text variant="footnote" color="muted" align="center">
               {t('settle.netted')}
             </Text>

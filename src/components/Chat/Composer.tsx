@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
 import {useSession} from '../../context/SessionContext';
 import {useStore} from '../../context/useStore';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../hooks/useKeyboard';
 import {validateLength} from '../../i18n/validation';
 import type {Night} from '../../services/api/generated';
 import {radii, sizes, spacing} from '../../theme/tokens';

@@ -15,7 +15,7 @@ import type {Night} from '../../services/api/generated';
 import type {ChatMessage} from '../../services/api/messages';
 import {spacing} from '../../theme/tokens';
 import {Column, IconButton, NextPageStatus} from '../shared';
-import {isSameGroup} from './chatRows';
+import {isSameGroup} from './messageGrouping';
 import {MessageRow} from './MessageRow';
 
 const SCROLL_BEHAVIOUR = {

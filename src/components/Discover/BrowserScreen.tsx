@@ -1,5 +1,6 @@
-import {useCallback, useRef, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import type {ScreenProps} from '../../navigation/types';
 import type {WebViewHandle} from '../../services/device/views';
@@ -31,6 +32,22 @@ export function BrowserScreen({route}: ScreenProps<'Browser'>): ReactNode {
   const [hasFailed, setHasFailed] = useState(false);
   const showFailure = useCallback(() => setHasFailed(true), []);
   const host = getWebHost(page.url);
+
+  const isBackHandled =
+    Platform.OS === 'android' && page.canGoBack && !hasFailed;
+  useEffect(() => {
+    if (!isBackHandled) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        webView.current?.goBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isBackHandled]);
 
   function reloadPage(): void {
     setHasFailed(false);

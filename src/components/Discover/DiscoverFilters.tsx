@@ -83,14 +83,17 @@ export function DiscoverFilters({
           <Text variant="title1">{t(`cities.${cityId}`)}</Text>
           <Icon name="chevronDown" size={15} color="accentText" />
         </Touchable>
-        <SegmentedControl
-          options={[
-            {value: 'tonight', label: t('windows.tonight')},
-            {value: 'weekend', label: t('windows.weekend')},
-          ]}
-          value={typeof period === 'number' ? null : period}
-          onChange={window => onChange({period: window})}
-        />
+        {/* Without the column, Yoga stretches the control to the row's width and wraps it. */}
+        <Column>
+          <SegmentedControl
+            options={[
+              {value: 'tonight', label: t('windows.tonight')},
+              {value: 'weekend', label: t('windows.weekend')},
+            ]}
+            value={typeof period === 'number' ? null : period}
+            onChange={window => onChange({period: window})}
+          />
+        </Column>
       </HeaderRow>
       <Row hasGutter gap="sm" style={styles.searchRow}>
         <Column grow>

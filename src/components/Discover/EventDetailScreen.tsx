@@ -20,6 +20,7 @@ import {
   Row,
   SyncBanner,
   Text,
+  useShare,
 } from '../shared';
 import {CATEGORY_EMOJI, getCategoryLabel} from './categories';
 import {CountdownPill} from './EventCards';
@@ -37,7 +38,8 @@ export function EventDetailScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const {height} = useWindowDimensions();
-  const {clock, shareSheet} = useServices();
+  const {clock} = useServices();
+  const {shareText} = useShare();
   const {formatPrice} = useMoneyFormat();
   const {formatDayAndTime} = useTimeFormat(event.city);
 
@@ -61,7 +63,7 @@ export function EventDetailScreen({
           icon="arrowUpFromBracket"
           label={t('common.share')}
           onPress={() =>
-            shareSheet.shareText(
+            shareText(
               joinDetails(
                 title,
                 event.venueName,

@@ -12,7 +12,7 @@ import {buildRegion} from '../../utils/mapRegion';
 import {buildStaysUrl} from '../../utils/travelLinks';
 import {Icon, ListCard, ListRow} from '../shared';
 import {useDirections} from '../Venues/useDirections';
-import {VenuePin} from '../Venues/VenueIcon';
+import {VenuePin} from '../Venues/VenueSymbols';
 
 const PREVIEW_SPAN_METRES = 400;
 

@@ -14,6 +14,7 @@ import {
   NightPoster,
   Row,
   Text,
+  useToast,
   useUndoToast,
 } from '../shared';
 
@@ -23,6 +24,7 @@ export function InviteCard({invite}: {invite: Invite}): ReactNode {
   const navigation = useNavigation();
   const {outbox} = useSession();
   const invitee = useOwnPerson();
+  const showToast = useToast();
   const showUndoToast = useUndoToast();
   const {formatDayAndTime} = useTimeFormat(night.city);
 
@@ -33,7 +35,11 @@ export function InviteCard({invite}: {invite: Invite}): ReactNode {
 
   function declineInvite(): void {
     const operationId = outbox.enqueue('declineInvite', {inviteId: invite.id});
-    showUndoToast(t('invites.declined'), () => outbox.withdraw(operationId));
+    showUndoToast(t('invites.declined'), () => {
+      if (!outbox.withdraw(operationId)) {
+        showToast(t('invites.alreadyDeclined'));
+      }
+    });
   }
 
   return (

@@ -5,16 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {usePreferences} from '../../context/PreferencesContext';
 import {useRedeemInvite} from '../../hooks/useRedeemInvite';
-import {getErrorMessage} from '../../i18n/labels';
-import {extractCode} from '../../utils/parseLink';
-import {Button, CodeField} from '../shared';
+import {CodeForm} from '../shared';
 
 export function InviteCodeForm(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [{pendingInviteCode}] = usePreferences();
   const [text, setText] = useState('');
-  const [isMalformed, setIsMalformed] = useState(false);
+
   const {
     mutate: redeemCode,
     error,
@@ -34,29 +32,14 @@ export function InviteCodeForm(): ReactNode {
     }
   }, [pendingInviteCode, redeemCode]);
 
-  function submitCode(): void {
-    const code = extractCode(text);
-    setIsMalformed(code === null);
-    if (code !== null) {
-      redeemCode(code);
-    }
-  }
-
-  const serverError = error ? getErrorMessage(t, error) : undefined;
   return (
-    <>
-      <CodeField
-        label={t('invites.code')}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={submitCode}
-        error={isMalformed ? t('validation.code') : serverError}
-      />
-      <Button
-        label={t('invites.findInvite')}
-        isLoading={isPending}
-        onPress={submitCode}
-      />
-    </>
+    <CodeForm
+      label={t('invites.code')}
+      value={text}
+      onChangeText={setText}
+      submitLabel={t('invites.findInvite')}
+      request={{isPending, error}}
+      onSubmit={redeemCode}
+    />
   );
 }

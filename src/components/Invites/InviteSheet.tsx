@@ -1,7 +1,6 @@
 import {formatCode} from '@nightjar/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import {useCrew} from '../../hooks/useCrew';
 import {useInviteLink} from '../../hooks/useInviteLink';
@@ -22,6 +21,7 @@ import {
   SheetContent,
   Text,
   useCopy,
+  useShare,
   useSheet,
   useToast,
 } from '../shared';
@@ -41,7 +41,7 @@ export function InviteSheet({nightId}: {nightId: string}): ReactNode {
 
 function InviteLinkCard({night}: {night: Night}): ReactNode {
   const {t} = useTranslation();
-  const {shareSheet} = useServices();
+  const {shareText} = useShare();
   const {closeSheet} = useSheet();
   const copyText = useCopy();
   const source = useInviteLink(night);
@@ -49,7 +49,7 @@ function InviteLinkCard({night}: {night: Night}): ReactNode {
 
   async function shareLink({url, linkCode}: InviteLink): Promise<void> {
     await closeSheet();
-    await shareSheet.shareText(
+    await shareText(
       t('invites.shareText', {
         title: getNightTitle(t, night),
         url,

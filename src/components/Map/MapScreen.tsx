@@ -39,7 +39,7 @@ export function MapScreen(): ReactNode {
   const [criteria, setCriteria] = useState<VenueCriteria>({search: ''});
   const [prefersList, setPrefersList] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
-  const [focus, setFocus] = useState(() =>
+  const [targetRegion, setTargetRegion] = useState(() =>
     buildRegion(centre, MAP_SPAN_METRES),
   );
   const [searchCentre, setSearchCentre] = useState<Coordinates>(centre);
@@ -50,11 +50,11 @@ export function MapScreen(): ReactNode {
   });
 
   function recentreMap(): void {
-    setFocus(buildRegion(centre, MAP_SPAN_METRES));
+    setTargetRegion(buildRegion(centre, MAP_SPAN_METRES));
     setSearchCentre(centre);
   }
 
-  if (getDistanceMetres(focus, centre) > RECENTRE_DISTANCE_METRES) {
+  if (getDistanceMetres(targetRegion, centre) > RECENTRE_DISTANCE_METRES) {
     recentreMap();
   }
 
@@ -106,7 +106,7 @@ export function MapScreen(): ReactNode {
         <View style={StyleSheet.absoluteFill}>
           <VenueMap
             MapView={MapView}
-            focus={focus}
+            targetRegion={targetRegion}
             venues={source.data?.venues}
             searchCentre={searchCentre}
             selectedId={selectedId}

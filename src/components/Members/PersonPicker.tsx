@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../context/SessionContext';
 import type {Person} from '../../services/api/generated';
+import {sortUserFirst} from '../../utils/nights';
 import {Avatar, Chip, ScrollRow, Touchable} from '../shared';
 import {PersonGrid, PersonTile} from './PersonTile';
 
@@ -63,13 +64,10 @@ export function PersonChips({
 }: PersonChipsProps): ReactNode {
   const getLabel = useGetLabel();
   const {userId} = useSession();
-  const orderedPersons = [...persons].sort(
-    (left, right) =>
-      Number(right.userId === userId) - Number(left.userId === userId),
-  );
+
   return (
     <ScrollRow>
-      {orderedPersons.map(person => (
+      {sortUserFirst(persons, userId).map(person => (
         <Chip
           key={person.userId}
           label={getLabel(person)}

@@ -9,7 +9,7 @@ import {useNow} from '../../hooks/useNow';
 import {getNightTitle} from '../../i18n/labels';
 import {validateLength} from '../../i18n/validation';
 import type {ScreenProps} from '../../navigation/types';
-import {setInclusion} from '../../utils/collections';
+import {getChangedFields, setInclusion} from '../../utils/collections';
 import {PersonPicker} from '../Members/PersonPicker';
 import {
   Button,
@@ -55,9 +55,16 @@ export function CreateNightScreen({
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {title: prefill.title ?? ''},
   });
+  const choices = {
+    city,
+    inviteeIds,
+    firstStop,
+    customStartTime:
+      startTime.window === 'custom' ? startTime.getStartsAt() : null,
+  };
+  const [initialChoices] = useState(choices);
   const exitForm = useFormExit(
-    formState.isDirty ||
-      inviteeIds.length !== (prefill.inviteeIds?.length ?? 0),
+    formState.isDirty || getChangedFields(initialChoices, choices) !== null,
   );
   const isTooEarly = isStartTooEarly(startTime.getStartsAt(), useNow());
 

@@ -28,7 +28,7 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
     member => member.rsvp === 'none',
   ).length;
   const inviteCount = night.invitedUserIds.length;
-  const openAnswers = joinDetails(
+  const pendingRsvpLabel = joinDetails(
     unansweredCount > 0 && t('rsvp.unanswered', {count: unansweredCount}),
     inviteCount > 0 && t('invites.invited', {count: inviteCount}),
   );
@@ -40,9 +40,9 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
           members={night.members}
           onPress={() => navigation.navigate('Crew', {nightId})}
         />
-        {!isOver && openAnswers !== '' && (
+        {!isOver && pendingRsvpLabel !== '' && (
           <Text variant="footnote" color="muted">
-            {openAnswers}
+            {pendingRsvpLabel}
           </Text>
         )}
         {night.state !== 'cancelled' && (

@@ -14,7 +14,7 @@ import {
   useSheet,
 } from '../shared';
 import {PlacePicker} from '../Venues/PlacePicker';
-import {VenueTile} from '../Venues/VenueIcon';
+import {VenueTile} from '../Venues/VenueSymbols';
 
 export function getInitialFirstStop({
   event,

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import {getNightTitle} from '../../i18n/labels';
 import type {Night} from '../../services/api/generated';
@@ -12,6 +11,7 @@ import {
   ListRow,
   SheetAction,
   SheetContent,
+  useShare,
   useSheet,
 } from '../shared';
 
@@ -19,7 +19,7 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {openSheet} = useSheet();
-  const {shareSheet} = useServices();
+  const {shareFile} = useShare();
   const {outbox, userId} = useSession();
   const nightId = night.id;
   const isHost = night.hostId === userId;
@@ -40,7 +40,7 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
   }
 
   function shareCalendarFile(): void {
-    shareSheet.shareFile({
+    shareFile({
       name: 'night.ics',
       mimeType: 'text/calendar',
       content: buildCalendarFile(night, getNightTitle(t, night)),

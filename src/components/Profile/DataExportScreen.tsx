@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/ServicesContext';
 import {useAccountExport} from '../../hooks/useAccountData';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
-import {getErrorMessage} from '../../i18n/labels';
 import type {AccountExport} from '../../services/api/generated';
 import {dayjs} from '../../utils/dayjs';
 import {
@@ -17,7 +15,7 @@ import {
   Screen,
   ScrollBody,
   Section,
-  useToast,
+  useShare,
 } from '../shared';
 
 export function DataExportScreen(): ReactNode {
@@ -37,20 +35,18 @@ export function DataExportScreen(): ReactNode {
 function ExportSummary({data}: {data: AccountExport}): ReactNode {
   const {profile} = data;
   const {t, i18n} = useTranslation();
-  const {shareSheet} = useServices();
+  const {shareFile} = useShare();
   const {formatTotals} = useMoneyFormat();
-  const showToast = useToast();
+
   const formatDate = (date: string): string =>
     dayjs(date).locale(i18n.language).format(t('formats.dayWithYear'));
 
   function shareExport(): void {
-    shareSheet
-      .shareFile({
-        name: 'nightjar-data.json',
-        mimeType: 'application/json',
-        content: JSON.stringify(data, null, 2),
-      })
-      .catch(error => showToast(getErrorMessage(t, error)));
+    shareFile({
+      name: 'nightjar-data.json',
+      mimeType: 'application/json',
+      content: JSON.stringify(data, null, 2),
+    });
   }
 
   return (

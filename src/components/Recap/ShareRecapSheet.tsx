@@ -31,8 +31,8 @@ export function ShareRecapSheet({
 }): ReactNode {
   const {t} = useTranslation();
   const {shareSheet} = useServices();
-  const picture = useRef<View>(null);
-  const sharing = useMutation({
+  const captureViewRef = useRef<View>(null);
+  const shareMutation = useMutation({
     mutationFn: (view: View) => shareSheet.shareView(view),
   });
 
@@ -41,16 +41,18 @@ export function ShareRecapSheet({
       <Button
         icon="arrowUpFromBracket"
         label={t('recap.shareImage')}
-        isLoading={sharing.isPending}
-        onPress={() => picture.current && sharing.mutate(picture.current)}
+        isLoading={shareMutation.isPending}
+        onPress={() =>
+          captureViewRef.current && shareMutation.mutate(captureViewRef.current)
+        }
       />
-      {sharing.error && (
-        <FieldError message={getErrorMessage(t, sharing.error)} />
+      {shareMutation.error && (
+        <FieldError message={getErrorMessage(t, shareMutation.error)} />
       )}
       <ColorSchemeContext value="dark">
         <View style={styles.frame}>
           <View
-            ref={picture}
+            ref={captureViewRef}
             collapsable={false}
             role="img"
             aria-label={t('recap.picture')}

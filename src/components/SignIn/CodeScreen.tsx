@@ -1,14 +1,12 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../hooks/useKeyboard';
 import {useSendMagicLink, useVerifyCode} from '../../hooks/useSignIn';
 import {getErrorMessage} from '../../i18n/labels';
 import type {ScreenProps} from '../../navigation/types';
 import {PALETTES} from '../../theme/palettes';
-import {extractCode} from '../../utils/parseLink';
 import {
-  Button,
-  CodeField,
+  CodeForm,
   Column,
   Poster,
   Screen,
@@ -28,7 +26,7 @@ export function CodeScreen({
   const showToast = useToast();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
-  const [isMalformed, setIsMalformed] = useState(false);
+
   const {mutate: verifyCode, error, isPending} = useVerifyCode();
   const magicLink = useSendMagicLink();
 
@@ -39,17 +37,12 @@ export function CodeScreen({
     }
   }, [email, linkCode, verifyCode]);
 
-  function submitCode(): void {
-    const code = extractCode(text);
-    setIsMalformed(code === null);
-    if (code !== null) {
-      verifyCode({email, code});
-    }
-  }
-
   function resendLink(): void {
     if (birthDate === undefined) {
       navigation.popToTop();
+      return;
+    }
+    if (magicLink.isPending) {
       return;
     }
     magicLink.mutate(
@@ -63,7 +56,6 @@ export function CodeScreen({
     );
   }
 
-  const serverError = error ? getErrorMessage(t, error) : undefined;
   return (
     <Screen>
       <BrandHeader />
@@ -84,18 +76,14 @@ export function CodeScreen({
             <Text color="muted">{t('code.subtitle', {email})}</Text>
           </Column>
           <Column gap="md">
-            <CodeField
+            <CodeForm
               label={t('code.label')}
               autoComplete="one-time-code"
               value={text}
               onChangeText={setText}
-              onSubmitEditing={submitCode}
-              error={isMalformed ? t('validation.code') : serverError}
-            />
-            <Button
-              label={t('code.submit')}
-              isLoading={isPending}
-              onPress={submitCode}
+              submitLabel={t('code.submit')}
+              request={{isPending, error}}
+              onSubmit={code => verifyCode({email, code})}
             />
             <TextButton
               variant="strong"

@@ -2,7 +2,7 @@ import {EMAIL_PATTERN} from '@nightjar/domain';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../hooks/useKeyboard';
 import {useSendMagicLink} from '../../hooks/useSignIn';
 import {getErrorMessage} from '../../i18n/labels';
 import type {ScreenProps} from '../../navigation/types';
@@ -32,6 +32,9 @@ export function SignInScreen({
   const magicLink = useSendMagicLink();
 
   const sendLink = handleSubmit(values => {
+    if (magicLink.isPending) {
+      return;
+    }
     const request = {email: values.email.trim().toLowerCase(), birthDate};
     magicLink.mutate(request, {
       onSuccess: () => navigation.navigate('Code', request),

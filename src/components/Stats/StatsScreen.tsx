@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCity, useProfile} from '../../context/AccountContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMonthStats} from '../../hooks/useMonthStats';
 import {useNow} from '../../hooks/useNow';
 import {PALETTES} from '../../theme/palettes';
@@ -36,6 +37,8 @@ export function StatsScreen(): ReactNode {
     .startOf('month')
     .add(monthOffset, 'month');
   const source = useMonthStats(month.format('YYYY-MM'));
+  const monthLabel = month.locale(i18n.language).format(t('formats.month'));
+  useAnnouncement(monthLabel);
   const refreshControl = usePullToRefresh(source);
   const advice = (
     <Banner
@@ -58,8 +61,8 @@ export function StatsScreen(): ReactNode {
           label={t('stats.previousMonth')}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text role="heading" aria-live="polite" variant="headline">
-          {month.locale(i18n.language).format(t('formats.month'))}
+        <Text role="heading" variant="headline">
+          {monthLabel}
         </Text>
         <IconButton
           icon="chevronRight"

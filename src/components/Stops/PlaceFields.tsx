@@ -16,7 +16,7 @@ import {
   TextButton,
 } from '../shared';
 import {useDirections} from '../Venues/useDirections';
-import {VenueTile} from '../Venues/VenueIcon';
+import {VenueTile} from '../Venues/VenueSymbols';
 
 export interface StopFieldsProps {
   night: Night;

@@ -1,4 +1,3 @@
-import {LIMITS} from '@nightjar/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,13 +7,14 @@ import type {NightView} from '../../hooks/useNight';
 import {useNow} from '../../hooks/useNow';
 import type {Stop} from '../../services/api/generated';
 import {findCurrentStop} from '../../utils/stops';
-import {Column, ListCard, ListRow, Section, useToast} from '../shared';
+import {Column, ListCard, ListRow, Section} from '../shared';
 import {TimelineStop, type StopPhase} from './TimelineStop';
+import {useStopCapacity} from './useStopCapacity';
 
 export function StopTimeline({night}: {night: NightView}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const checkStopCapacity = useStopCapacity();
   const now = useNow();
   const timeWidth =
     (useServices().deviceLocale.uses24HourClock() ? 46 : 66) *
@@ -22,9 +22,7 @@ export function StopTimeline({night}: {night: NightView}): ReactNode {
   const currentStop = findCurrentStop(night, now);
 
   function addStop(): void {
-    if (night.stops.length >= LIMITS.stopsPerNight) {
-      showToast(t('validation.stopLimit', {limit: LIMITS.stopsPerNight}));
-    } else {
+    if (checkStopCapacity(night)) {
       navigation.navigate('StopEditor', {nightId: night.id});
     }
   }

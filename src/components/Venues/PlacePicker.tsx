@@ -125,7 +125,7 @@ function MapPicker({
   origin,
   onPick,
 }: PickerProps & {MapView: ComponentType<MapViewProps>}): ReactNode {
-  const [focus] = useState(() => buildRegion(origin, MAP_SPAN_METRES));
+  const [targetRegion] = useState(() => buildRegion(origin, MAP_SPAN_METRES));
   const [searchCentre, setSearchCentre] = useState(origin);
   const source = useVenues({...searchCentre, limit: MAP_VENUE_LIMIT});
   return (
@@ -136,7 +136,7 @@ function MapPicker({
       <Card style={styles.map}>
         <VenueMap
           MapView={MapView}
-          focus={focus}
+          targetRegion={targetRegion}
           venues={source.data?.venues}
           searchCentre={searchCentre}
           onSearchArea={setSearchCentre}

@@ -3,13 +3,7 @@ import {
   METRES_PER_DEGREE,
   type Coordinates,
 } from '@nightjar/domain';
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import {useMemo, useState, type ComponentType, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Venue} from '../../services/api/generated';
@@ -18,7 +12,7 @@ import {spacing} from '../../theme/tokens';
 import {buildClusterIndex, getMarkers} from '../../utils/clusters';
 import type {MapRegion} from '../../utils/mapRegion';
 import {Button, Column} from '../shared';
-import {ClusterPin, VenuePin} from './VenueIcon';
+import {ClusterPin, VenuePin} from './VenueSymbols';
 
 export const MAP_VENUE_LIMIT = 300;
 export const MAP_SPAN_METRES = 1000;
@@ -29,7 +23,7 @@ const SEARCH_AREA_THRESHOLD = 0.15;
 interface VenueMapProps {
   MapView: ComponentType<MapViewProps>;
   /** The map moves there whenever it receives a new object. */
-  focus: MapRegion;
+  targetRegion: MapRegion;
   venues: Venue[] | undefined;
   searchCentre: Coordinates;
   selectedId?: string;
@@ -40,7 +34,7 @@ interface VenueMapProps {
 
 export function VenueMap({
   MapView,
-  focus,
+  targetRegion,
   venues,
   searchCentre,
   selectedId,
@@ -50,9 +44,14 @@ export function VenueMap({
 }: VenueMapProps): ReactNode {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
-  const [camera, setCamera] = useState(focus);
-  const [region, setRegion] = useState(focus);
-  useEffect(() => setCamera(focus), [focus]);
+  // A map that mounts again starts where its venues were searched.
+  const [camera, setCamera] = useState({...targetRegion, ...searchCentre});
+  const [region, setRegion] = useState(camera);
+  const [appliedTargetRegion, setAppliedTargetRegion] = useState(targetRegion);
+  if (targetRegion !== appliedTargetRegion) {
+    setAppliedTargetRegion(targetRegion);
+    setCamera(targetRegion);
+  }
 
   const index = useMemo(() => buildClusterIndex(venues ?? []), [venues]);
   const {points, clusters} = useMemo(

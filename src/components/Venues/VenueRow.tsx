@@ -6,7 +6,7 @@ import type {Loadable} from '../../hooks/Loadable';
 import {joinDetails} from '../../i18n/labels';
 import type {Venue, VenueList} from '../../services/api/generated';
 import {Banner, ListRow, Text} from '../shared';
-import {VenueTile} from './VenueIcon';
+import {VenueTile} from './VenueSymbols';
 
 export function formatDistance(
   t: TFunction,

@@ -20,10 +20,11 @@ import {
   useSheet,
   useUndoToast,
 } from '../shared';
+import {useStopCapacity} from '../Stops/useStopCapacity';
 import {useDirections} from './useDirections';
-import {VenueTile} from './VenueIcon';
 import {formatDistance} from './VenueRow';
 import {getVenuePlace} from './venueStyles';
+import {VenueTile} from './VenueSymbols';
 
 interface VenueSheetProps {
   venue: Venue;
@@ -79,6 +80,7 @@ function NightChoiceSheet({venue}: {venue: Venue}): ReactNode {
   const {outbox} = useSession();
   const {formatDayAndTime} = useTimeFormat(venue.city);
   const showUndoToast = useUndoToast();
+  const checkStopCapacity = useStopCapacity();
   const groups = useNights().data;
   const nights = groups
     ? [...groups.live, ...groups.upcoming].filter(
@@ -88,6 +90,9 @@ function NightChoiceSheet({venue}: {venue: Venue}): ReactNode {
   const venuePlace = getVenuePlace(venue);
 
   function addStop(night: NightSummary): void {
+    if (!checkStopCapacity(night)) {
+      return;
+    }
     const stop = buildStop(
       venuePlace,
       getDefaultStopTime(night, clock.now()),

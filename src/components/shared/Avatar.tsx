@@ -5,7 +5,7 @@ import {usePhotoUri} from '../../hooks/usePhotoUri';
 import type {Person} from '../../services/api/generated';
 import {getAvatarColor} from '../../theme/palettes';
 import {radii} from '../../theme/tokens';
-import {Row} from './Stack';
+import {Row} from './Layout';
 import {Text} from './Text';
 
 const RING_WIDTH = 2;
@@ -43,6 +43,7 @@ export function Avatar({person, size = 32, isDimmed}: AvatarProps): ReactNode {
       </Text>
       {uri !== null && (
         <Image
+          key={uri}
           source={{uri}}
           style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
         />

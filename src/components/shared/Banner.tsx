@@ -6,7 +6,7 @@ import {radii, spacing} from '../../theme/tokens';
 import {TextButton, type Action} from './Button';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 
 interface BannerProps extends PropsWithChildren {

@@ -8,7 +8,7 @@ import {
 import {View} from 'react-native';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {radii} from '../../theme/tokens';
-import {Column, type StackProps} from './Stack';
+import {Column, type StackProps} from './Layout';
 
 export function Card({style, ...props}: StackProps): ReactNode {
   return <Column {...props} style={[useStyles().card, style]} />;

@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {radii, sizes, spacing} from '../../theme/tokens';
-import {Row} from './Stack';
+import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

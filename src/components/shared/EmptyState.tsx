@@ -7,7 +7,7 @@ import {Poster, type SceneName} from './artwork/Poster';
 import {Button, TextButton, type Action} from './Button';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 
 interface EmptyStateProps extends PropsWithChildren {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../context/ThemeContext';
 import {PALETTES} from '../../theme/palettes';
 import {EmptyState} from './EmptyState';
-import {Column} from './Stack';
+import {Column} from './Layout';
 
 /** Restarting mounts the session again from storage, so queued changes survive. */
 export class ErrorBoundary extends Component<

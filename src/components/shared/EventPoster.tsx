@@ -22,6 +22,7 @@ export function EventPoster({
       <Poster {...frame} scene={scene} palette={getPalette(event.id)} />
       {uri !== null && (
         <Image
+          key={uri}
           source={{uri}}
           resizeMethod="resize"
           style={[

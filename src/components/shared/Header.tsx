@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../../theme/colors';
 import {sizes, spacing} from '../../theme/tokens';
 import {IconButton} from './Button';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 
 /** A form closes with a cross; other screens go back with a chevron. */

@@ -4,7 +4,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {TONES, type ColorName, type Tone} from '../../theme/colors';
 import {radii} from '../../theme/tokens';
 import {ICONS, type IconName} from './icons';
-import {Column} from './Stack';
+import {Column} from './Layout';
 
 interface IconProps {
   name: IconName;

@@ -4,7 +4,7 @@ import type {Tone} from '../../theme/colors';
 import {sizes, spacing} from '../../theme/tokens';
 import {Icon, IconTile} from './Icon';
 import type {IconName} from './icons';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -8,8 +8,8 @@ import {PALETTES} from '../../theme/palettes';
 import {sizes} from '../../theme/tokens';
 import {TextButton} from './Button';
 import {EmptyState} from './EmptyState';
+import {Column} from './Layout';
 import {ListSkeleton} from './Skeleton';
-import {Column} from './Stack';
 
 interface LoadingStateProps {
   source: Loadable<unknown>;

@@ -36,6 +36,8 @@ export function Photo({
         <Icon name="image" size={28} color="muted" />
       ) : (
         <Image
+          // On iOS, a reused image view shows its previous bitmap until the next one loads.
+          key={uri}
           source={{uri}}
           resizeMode={resizeMode}
           resizeMethod="resize"

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StatusBar,
   View,
@@ -9,7 +10,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useTheme} from '../../context/ThemeContext';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../hooks/useKeyboard';
 import {spacing} from '../../theme/tokens';
 
 interface ScreenProps extends PropsWithChildren {
@@ -55,9 +56,12 @@ export function Footer({
 }: PropsWithChildren<{isRaised?: boolean}>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useIsKeyboardVisible()
-    ? spacing.md
-    : Math.max(insets.bottom, spacing.md);
+  // The inset includes a gap above the home indicator, but none above Android's navigation bar.
+  const bottomMargin =
+    Platform.OS === 'android'
+      ? insets.bottom + spacing.md
+      : Math.max(insets.bottom, spacing.md);
+  const paddingBottom = useIsKeyboardVisible() ? spacing.md : bottomMargin;
   return (
     <View style={[styles.footer, isRaised && styles.raised, {paddingBottom}]}>
       {children}

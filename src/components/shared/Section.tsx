@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {sizes, spacing} from '../../theme/tokens';
 import {TextButton, type Action} from './Button';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 
 interface SectionProps extends PropsWithChildren {

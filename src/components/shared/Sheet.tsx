@@ -19,10 +19,11 @@ import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {useRequiredContext} from '../../context/useRequiredContext';
+import {useKeyboardTop} from '../../hooks/useKeyboard';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {radii, spacing} from '../../theme/tokens';
 import {IconButton} from './Button';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 
 interface SheetControls {
@@ -57,6 +58,11 @@ export function SheetProvider({children}: PropsWithChildren): ReactNode {
     node: null,
   });
   const [contentHeight, setContentHeight] = useState(0);
+  const topMargin = insets.top + spacing.xl;
+  const maxHeight = Math.min(
+    contentHeight + HANDLE_HEIGHT,
+    (useKeyboardTop() ?? window.height) - topMargin,
+  );
 
   const controls = useMemo<SheetControls>(
     () => ({
@@ -95,11 +101,8 @@ export function SheetProvider({children}: PropsWithChildren): ReactNode {
         }}
         customAvoidingViewProps={{behavior: 'padding'}}
         customStyles={{
-          wrapper: [styles.backdrop, {paddingTop: insets.top + spacing.xl}],
-          container: [
-            styles.container,
-            {maxHeight: contentHeight + HANDLE_HEIGHT},
-          ],
+          wrapper: [styles.backdrop, {paddingTop: topMargin}],
+          container: [styles.container, {maxHeight}],
           draggableIcon: styles.handle,
         }}>
         <ScrollView

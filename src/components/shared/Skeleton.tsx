@@ -9,7 +9,7 @@ import {Animated, StyleSheet, View, type DimensionValue} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {radii, spacing, type Radius} from '../../theme/tokens';
-import {Column, Row} from './Stack';
+import {Column, Row} from './Layout';
 
 const PULSE_DURATION_MS = 800;
 

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {IconButton} from './Button';
-import {Row} from './Stack';
+import {Row} from './Layout';
 import {Text} from './Text';
 
 interface StepperProps {
@@ -19,6 +20,7 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactNode {
   const {t} = useTranslation();
+  useAnnouncement(String(value));
   return (
     <Row gap="sm" justify="space-between">
       <IconButton
@@ -27,7 +29,7 @@ export function Stepper({
         isDisabled={value <= 0}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="title2" isNumeric aria-live="polite">
+      <Text variant="title2" isNumeric>
         {value}
       </Text>
       <IconButton

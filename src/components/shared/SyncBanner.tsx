@@ -12,8 +12,8 @@ import {sizes, spacing} from '../../theme/tokens';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Icon} from './Icon';
+import {Column, Row} from './Layout';
 import {SheetContent, useSheet} from './Sheet';
-import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

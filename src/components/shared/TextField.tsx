@@ -1,5 +1,6 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {
+  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -7,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {createThemedStyles, useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {
   MAX_FONT_SCALE,
   radii,
@@ -17,7 +19,7 @@ import {
 } from '../../theme/tokens';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
-import {Column} from './Stack';
+import {Column} from './Layout';
 import {Text} from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -81,7 +83,12 @@ export function TextField({
           <TextInput
             aria-label={label}
             placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
+            // Android fills a selection with this colour as given; iOS lightens it.
+            selectionColor={
+              Platform.OS === 'android' ? colors.textSelection : colors.accent
+            }
+            selectionHandleColor={colors.accent}
+            cursorColor={colors.accent}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...inputProps}
@@ -104,8 +111,9 @@ export function TextField({
 }
 
 export function FieldError({message}: {message?: string | null}): ReactNode {
+  useAnnouncement(message ?? '', '');
   return message ? (
-    <Text role="alert" aria-live="polite" variant="footnote" color="danger">
+    <Text role="alert" variant="footnote" color="danger">
       {message}
     </Text>
   ) : null;

@@ -1,8 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from './ChoiceSheets';
 import {useSheet} from './Sheet';
-import {ConfirmSheet} from './sheets';
 
 /**
  * Asks before unsaved edits are discarded. Returns the function that saves and leaves

@@ -6,8 +6,8 @@ import type {PhotoSource, PickedPhoto} from '../../services/device/photos';
 import type {QueuedPhoto} from '../../services/sync/operations/types';
 import {Banner} from './Banner';
 import {ListCard} from './Card';
+import {SheetAction} from './ChoiceSheets';
 import {SheetContent, useSheet} from './Sheet';
-import {SheetAction} from './sheets';
 import {useToast} from './Toast';
 
 interface PhotoRequest {

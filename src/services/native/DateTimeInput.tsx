@@ -2,7 +2,6 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button} from '../../components/shared';
 import {useTheme} from '../../context/ThemeContext';
@@ -19,7 +18,7 @@ export function DateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactNode {
   const {colors, scheme} = useTheme();
-  const {i18n} = useTranslation();
+
   const options = {
     mode,
     timeZoneName: 'UTC',
@@ -46,7 +45,7 @@ export function DateTimeInput({
     <DateTimePicker
       {...options}
       display="compact"
-      locale={i18n.language}
+
       themeVariant={scheme}
       accentColor={colors.accentText}
       accessibilityLabel={label}

@@ -22,6 +22,7 @@ import {
   Section,
   Text,
   Touchable,
+  useFormExit,
   useSheet,
 } from '../../shared';
 import {AmountFields} from './AmountFields';
@@ -66,7 +67,7 @@ export function ScanReview({
   const saveBill = useSaveBill(form, {
     nightId: night.id,
     receiptPhoto: photo,
-    hasUnsavedEdits: true,
+    exitForm: useFormExit(true),
   });
 
   const confirmItems = form.handleSubmit(values =>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 import {useSession} from '../../../context/SessionContext';
 import {validateAmountLimit} from '../../../i18n/validation';
+import type {Bill} from '../../../services/api/generated';
 import type {PickedPhoto} from '../../../services/device/photos';
 import type {BillFields} from '../../../services/sync/operations/bills';
 import {
@@ -11,27 +12,29 @@ import {
   parseFormItems,
   type BillFormValues,
 } from '../../../utils/billForm';
-import {useFormExit, useQueuePhoto, useToast} from '../../shared';
+import {getChangedFields} from '../../../utils/collections';
+import {useQueuePhoto, useToast} from '../../shared';
+
+type EditableFields = Omit<BillFields, 'id' | 'state' | 'mode'>;
 
 interface SaveOptions {
   nightId: string;
-  /** The bill being edited; omit it to create one. */
-  billId?: string;
+  /** The bill as it was when the editor opened; omit it to create one. */
+  initialBill?: Bill;
   receiptPhoto?: PickedPhoto;
-  hasUnsavedEdits: boolean;
+  exitForm: (saveAndLeave: () => void) => void;
 }
 
 /** Returns the function that checks the total, queues the bill and leaves the editor. */
 export function useSaveBill(
   form: UseFormReturn<BillFormValues>,
-  {nightId, billId, receiptPhoto, hasUnsavedEdits}: SaveOptions,
+  {nightId, initialBill, receiptPhoto, exitForm}: SaveOptions,
 ): (values: BillFormValues, state?: 'draft' | 'open') => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {outbox} = useSession();
   const queuePhoto = useQueuePhoto();
   const showToast = useToast();
-  const exitForm = useFormExit(hasUnsavedEdits);
 
   function createBill(bill: BillFields): void {
     outbox.enqueue('createBill', {nightId, bill});
@@ -45,6 +48,21 @@ export function useSaveBill(
         () => showToast(t('scan.photoNotSaved')),
       );
     }
+  }
+
+  /** Sends only the changed fields, which keeps what other members edited in the meantime. */
+  function editBill(bill: Bill, fields: EditableFields): void {
+    const items = bill.items.map(({id, name, price, qty}) => ({
+      id,
+      name,
+      price,
+      qty,
+    }));
+    const changes = getChangedFields<EditableFields>({...bill, items}, fields);
+    if (changes !== null) {
+      outbox.enqueue('editBill', {nightId, billId: bill.id, changes});
+    }
+    navigation.goBack();
   }
 
   return (values, state = 'open') => {
@@ -69,7 +87,7 @@ export function useSaveBill(
       title: values.title.trim(),
     };
     exitForm(() => {
-      if (billId === undefined) {
+      if (initialBill === undefined) {
         createBill({
           ...fields,
           id: generateUuid(),
@@ -77,8 +95,7 @@ export function useSaveBill(
           mode: items.length > 0 ? 'itemised' : 'equal',
         });
       } else {
-        outbox.enqueue('editBill', {nightId, billId, changes: fields});
-        navigation.goBack();
+        editBill(initialBill, fields);
       }
     });
   };
