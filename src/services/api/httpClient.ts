@@ -78,13 +78,16 @@ function buildRequest(
   return {method, url, params: query};
 }
 
-/** A response without our error body came from a proxy, so it counts as a network failure. */
+/** A response without our error body came from a proxy. Only its size limit, which photos alone reach, is a refusal. */
 function convertAxiosError({
   response,
   message,
 }: AxiosError<Partial<ErrorBody> | null>): ApiError {
   const error = response?.data?.error;
-  return response && error?.code
-    ? new ApiError(error.code, response.status, error.message)
+  if (response && error?.code) {
+    return new ApiError(error.code, response.status, error.message);
+  }
+  return response?.status === 413
+    ? new ApiError('photo_too_large', 413, message)
     : new ApiError('network_error', null, message);
 }

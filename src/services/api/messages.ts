@@ -159,6 +159,10 @@ async function fetchChat(source: QuerySource, nightId: string): Promise<Chat> {
     cachedChat && (await fetchChanges(source, nightId, cachedChat.revision));
   // Socket events and older pages can change the cache while the request is in progress.
   const chat = getCachedChat(source, nightId);
+  if (chat && cachedChat && chat.revision < cachedChat.revision) {
+    // An older page rewound the revision, and `changes` starts too late for it.
+    return fetchChat(source, nightId);
+  }
   if (chat && changes?.visibilityKey === chat.visibilityKey) {
     return {
       ...mergeMessages(chat, changes.messages),

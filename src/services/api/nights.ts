@@ -24,14 +24,7 @@ export function getNightQuery(
   source: QuerySource,
   nightId: string,
 ): Query<Night | null> {
-  return defineQuery(['night', nightId], async () => {
-    const night = await fetchNight(source.api, nightId);
-    // A socket event can advance the cache while the request is in progress.
-    const cachedNight = getCachedNight(source, nightId);
-    return night && cachedNight && cachedNight.revision > night.revision
-      ? cachedNight
-      : night;
-  });
+  return defineQuery(['night', nightId], () => fetchNight(source.api, nightId));
 }
 
 export function getCachedNight(

@@ -48,7 +48,14 @@ export async function updateCachedData<Data>(
   queryClient.setQueryData<Data>(queryKey, data =>
     data === undefined ? undefined : update(data),
   );
-  queryClient.invalidateQueries({queryKey});
+  queryClient.prefetchQuery({...query, staleTime: 0});
+}
+
+export function isFetching(
+  {queryClient}: QuerySource,
+  {queryKey}: {queryKey: QueryKey},
+): boolean {
+  return queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
 }
 
 /** Calls `listener` when a query whose key starts with one of `resources` receives data. */

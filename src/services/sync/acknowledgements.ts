@@ -7,12 +7,18 @@ import {operationDefinitions, type Operation} from './operations';
 import type {Outbox} from './Outbox';
 import {refreshToRevision} from './refreshToRevision';
 
+interface AcknowledgementTracker {
+  /** Repeats the refresh of every acknowledged operation, since the first one may have failed. */
+  refreshCaches(): void;
+  unsubscribe: Unsubscribe;
+}
+
 /** Keeps each acknowledged operation until the cache contains its write, so that nothing flickers. */
 export function trackAcknowledgements(
   source: QuerySource,
   outbox: Outbox,
-): Unsubscribe {
-  const refreshedOperations = new WeakSet<Operation>();
+): AcknowledgementTracker {
+  let refreshedOperations = new WeakSet<Operation>();
 
   function checkOperations(): void {
     for (const operation of outbox.operations.getValue()) {
@@ -27,12 +33,12 @@ export function trackAcknowledgements(
       }
       if (!refreshedOperations.has(operation)) {
         refreshedOperations.add(operation);
-        refreshCaches(operation, nightId, state.revision);
+        refreshForOperation(operation, nightId, state.revision);
       }
     }
   }
 
-  async function refreshCaches(
+  async function refreshForOperation(
     operation: Operation,
     nightId: string,
     revision: number,
@@ -51,7 +57,13 @@ export function trackAcknowledgements(
     outbox.operations.subscribe(checkOperations),
     subscribeToData(source.queryClient, ['night', 'messages'], checkOperations),
   ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return {
+    refreshCaches() {
+      refreshedOperations = new WeakSet();
+      checkOperations();
+    },
+    unsubscribe: () => subscriptions.forEach(unsubscribe => unsubscribe()),
+  };
 }
 
 function isCached(
@@ -65,9 +77,11 @@ function isCached(
     // The user has lost access, unless the null predates their joining.
     return definition.createNight === undefined;
   }
-  const caches = changesMessages(operation)
-    ? [night, getCachedChat(source, nightId)]
-    : [night];
+  // A former member's snapshot has no members, and their chat never advances.
+  const caches =
+    changesMessages(operation) && night?.members.length !== 0
+      ? [night, getCachedChat(source, nightId)]
+      : [night];
   return caches.every(cache => isContainedIn(operation, cache?.revision ?? 0));
 }
 

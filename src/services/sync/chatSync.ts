@@ -1,5 +1,4 @@
 import {updateById} from '../../utils/collections';
-import type {NightSummary} from '../api/generated';
 import {
   changeReactions,
   getCachedChat,
@@ -23,9 +22,8 @@ function applyChatEvent(
   const chat = getCachedChat(source, nightId);
   if (chat?.revision === revision - 1) {
     setCachedChat(source, nightId, {...update(chat), revision});
-  } else {
-    refreshToRevision(source, getChatQuery(source, nightId), revision);
   }
+  refreshToRevision(source, getChatQuery(source, nightId), revision);
 }
 
 export function listenToChatEvents(
@@ -67,22 +65,14 @@ export function listenToChatEvents(
   });
 }
 
-/** Loads what `nights` missed, and drops the chats of nights that the user is no longer in. */
-export async function catchUpChats(
-  source: QuerySource,
-  nights: NightSummary[],
-): Promise<void> {
+/** Brings each chat up to its cached night. The chat of a night that the user is no longer in becomes null. */
+export function catchUpChats(source: QuerySource): void {
   for (const [nightId, night] of getCachedNights(source.queryClient)) {
-    if (
-      (night === null || night?.members.length === 0) &&
-      getCachedChat(source, nightId)
-    ) {
-      setCachedChat(source, nightId, null);
+    const query = getChatQuery(source, nightId);
+    if (night && night.members.length > 0) {
+      refreshToRevision(source, query, night.revision);
+    } else if (getCachedChat(source, nightId)) {
+      refreshToRevision(source, query, Infinity);
     }
   }
-  await Promise.all(
-    nights.map(night =>
-      refreshToRevision(source, getChatQuery(source, night.id), night.revision),
-    ),
-  );
 }

@@ -28,6 +28,8 @@ export interface Connection {
   ): void;
 }
 
+const HANDSHAKE_RETRY_MS = 5000;
+
 export function createSocketConnection(
   url: string,
   {getAuth, onUnauthorized}: ConnectionOptions,
@@ -41,11 +43,24 @@ export function createSocketConnection(
     auth: sendAuth => sendAuth(getAuth()),
   });
 
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function connect(): void {
+    clearTimeout(retryTimer);
+    // A second handshake on one transport makes the server close it.
+    if (!socket.active) {
+      socket.connect();
+    }
+  }
+
   socket.on('connect', () => status.setValue('connected'));
   socket.on('connect_error', error => {
     status.setValue('unreachable');
     if (error.message === 'unauthorized') {
       onUnauthorized();
+    } else if (!socket.active) {
+      // Socket.IO does not retry a handshake that the server refused.
+      retryTimer = setTimeout(connect, HANDSHAKE_RETRY_MS);
     }
   });
   socket.on('disconnect', reason => {
@@ -66,8 +81,11 @@ export function createSocketConnection(
 
   return {
     status,
-    connect: () => socket.connect(),
-    disconnect: () => socket.disconnect(),
+    connect,
+    disconnect() {
+      clearTimeout(retryTimer);
+      socket.disconnect();
+    },
     on: (name, listener) => socket.on<string>(name, listener),
     async emit(name, payload) {
       // The outbox resends, so Socket.IO's own offline buffer is not used.

@@ -8,7 +8,7 @@ import {
   getNightQuery,
   setCachedNight,
 } from '../api/nights';
-import type {QuerySource} from '../api/queries';
+import {isFetching, type QuerySource} from '../api/queries';
 import type {Connection} from './connection';
 import {updateMember} from './operations/nights';
 import {refreshToRevision} from './refreshToRevision';
@@ -21,17 +21,18 @@ export interface NightEvent {
 /** Nights that started within this period, or start later, are kept ready for offline use. */
 const PREFETCH_PERIOD_MS = 7 * DAY_MS;
 
-/** Applies `update` when the event directly follows the cache, and refetches after a gap. */
+/** Applies `update` when the event directly follows the cache and no response can overwrite it; otherwise refetches. */
 export function applyNightEvent(
   source: QuerySource,
   {nightId, revision}: NightEvent,
   update: (night: Night) => Night,
 ): void {
+  const query = getNightQuery(source, nightId);
   const night = getCachedNight(source, nightId);
-  if (night?.revision === revision - 1) {
+  if (night?.revision === revision - 1 && !isFetching(source, query)) {
     setCachedNight(source, {...update(night), revision});
   } else {
-    refreshToRevision(source, getNightQuery(source, nightId), revision);
+    refreshToRevision(source, query, revision);
   }
 }
 
@@ -54,20 +55,16 @@ export function listenToNightEvents(
   );
 }
 
-/** Refetches what changed while no events arrived. Returns the nights that are kept for offline use. */
+/** Refetches the nights that changed while no events arrived. */
 export async function catchUpNights(
   source: QuerySource,
   now: number,
-): Promise<NightSummary[]> {
+): Promise<void> {
   const {queryClient, api} = source;
-  const [list, formerNights] = await Promise.all([
-    queryClient.fetchInfiniteQuery({
-      ...getNightListQuery(source),
-      staleTime: 0,
-    }),
+  const [summaries, formerNights] = await Promise.all([
+    fetchSummaries(source),
     api.request('GET /me/former-nights', {}),
   ]);
-  const summaries = list.pages.flatMap(page => page.nights);
   const cachedNights = getCachedNights(queryClient);
   const offlineNights = summaries.filter(
     summary =>
@@ -86,15 +83,28 @@ export async function catchUpNights(
     .map(([id]) => id);
   await Promise.all(
     [...changedIds, ...unlistedIds].map(id =>
-      queryClient.fetchQuery({...getNightQuery(source, id), staleTime: 0}),
+      refreshToRevision(source, getNightQuery(source, id), Infinity),
     ),
   );
-  return offlineNights;
 }
 
+async function fetchSummaries(source: QuerySource): Promise<NightSummary[]> {
+  const query = {...getNightListQuery(source), staleTime: 0};
+  // A request that is already in progress may have been answered before the socket connected.
+  if (isFetching(source, query)) {
+    await source.queryClient.prefetchInfiniteQuery(query);
+  }
+  const list = await source.queryClient.fetchInfiniteQuery(query);
+  return list.pages.flatMap(page => page.nights);
+}
+
+/** Reading a chat, possibly on another device, changes `unreadCount` but not `revision`. */
 function isCurrent(
   night: Night | null | undefined,
   summary: NightSummary,
 ): boolean {
-  return Boolean(night && night.revision >= summary.revision);
+  return (
+    night?.revision === summary.revision &&
+    night.unreadCount === summary.unreadCount
+  );
 }

@@ -62,7 +62,7 @@ export function listWithDependants(
   return result;
 }
 
-/** The next operation of each lane. Failed operations and their dependants do not hold up a lane. */
+/** The next operation of each lane. One that has failed, or waits for a record, does not block its lane. */
 export function selectNextOperations(operations: Operation[]): Operation[] {
   const failedOperations = operations.filter(
     operation => operation.state.status === 'failed',
@@ -82,8 +82,8 @@ export function selectNextOperations(operations: Operation[]): Operation[] {
     const lane = `${operation.nightId}:${operationDefinitions[operation.type].lane}`;
     if (!occupiedLanes.has(lane) && !requiresAnyId(operation, missingIds)) {
       nextOperations.push(operation);
+      occupiedLanes.add(lane);
     }
-    occupiedLanes.add(lane);
     getCreatedIds(operation).forEach(id => missingIds.add(id));
   }
   return nextOperations;

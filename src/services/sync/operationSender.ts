@@ -58,7 +58,12 @@ function buildSendContext(
     queryClient,
     api: {
       ...api,
-      request: (endpoint, input) => api.request(endpoint, input, operation.id),
+      request: (endpoint, input) =>
+        api.request(
+          endpoint,
+          input,
+          endpoint.startsWith('GET') ? undefined : operation.id,
+        ),
     },
     async uploadPhoto(endpoint, input, {fileName}) {
       const form = new FormData();

@@ -25,14 +25,17 @@ export function startSync(
   clock: Clock,
 ): Unsubscribe {
   const {connection, outbox, queryClient, isOnline} = context;
+  const acknowledgements = trackAcknowledgements(context, outbox);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isConnected = (): boolean =>
     connection.status.getValue() === 'connected';
 
   async function catchUp(): Promise<void> {
+    acknowledgements.refreshCaches();
     try {
-      await catchUpChats(context, await catchUpNights(context, clock.now()));
+      await catchUpNights(context, clock.now());
+      catchUpChats(context);
     } catch {
       scheduleCatchUp();
     }
@@ -79,7 +82,7 @@ export function startSync(
   listenToNightEvents(context, connection);
   listenToChatEvents(context, connection, context.userId);
   const subscriptions = [
-    trackAcknowledgements(context, outbox),
+    acknowledgements.unsubscribe,
     queryClient.getQueryCache().subscribe(event => {
       if (
         event.type === 'updated' &&

@@ -1,7 +1,9 @@
 import {updateById} from '../../../utils/collections';
 import {ignoreFailure} from '../../api/ApiError';
+import type {Night} from '../../api/generated';
 import {changeReactions} from '../../api/messages';
-import {getCachedNight, setCachedNight} from '../../api/nights';
+import {getCachedNight, getNightQuery, setCachedNight} from '../../api/nights';
+import {isFetching, updateCachedData} from '../../api/queries';
 import type {OperationDefinitions, QueuedPhoto} from './types';
 
 export type MessageKey = {nightId: string; messageId: string};
@@ -12,6 +14,10 @@ export interface MessagePayloads {
   deleteMessage: MessageKey;
   setReaction: MessageKey & {emoji: string; isActive: boolean};
   markAsRead: {nightId: string; sequence: number};
+}
+
+function clearUnreadCount(night: Night): Night {
+  return {...night, unreadCount: 0};
 }
 
 export const messageOperations: OperationDefinitions<MessagePayloads> = {
@@ -57,18 +63,26 @@ export const messageOperations: OperationDefinitions<MessagePayloads> = {
   },
   markAsRead: {
     lane: 'readMarker',
+    // The response's count is unused: it has no revision, and a replay repeats an old one.
     async send(context, {nightId, sequence}) {
-      const result = await context.api
+      await context.api
         .request('PUT /nights/{nightId}/read-marker', {
           path: {nightId},
           body: {sequence},
         })
         .catch(ignoreFailure('not_a_member'));
+      const query = getNightQuery(context, nightId);
       const night = getCachedNight(context, nightId);
-      if (night) {
-        setCachedNight(context, {...night, ...result});
+      if (night?.revision === sequence && !isFetching(context, query)) {
+        setCachedNight(context, clearUnreadCount(night));
+      } else {
+        await updateCachedData(
+          context,
+          query,
+          data => data && clearUnreadCount(data),
+        );
       }
     },
-    applyToNight: night => ({...night, unreadCount: 0}),
+    applyToNight: clearUnreadCount,
   },
 };

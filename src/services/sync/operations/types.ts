@@ -23,7 +23,7 @@ export interface QueuedPhoto {
   aspectRatio: number;
 }
 
-/** `api` sends `operationId` as the idempotency key. */
+/** `api` sends `operationId` as the idempotency key of each write. */
 export interface SendContext extends QuerySource, OperationMetadata {
   connection: Connection;
   uploadPhoto<Name extends Endpoint>(
