@@ -8,6 +8,7 @@ export * from './legal';
 export * from './limits';
 export * from './nightState';
 export * from './notificationTopics';
+export * from './parseAmount';
 export * from './paymentHandles';
 export * from './reports';
 export * from './settlement';

@@ -28,7 +28,7 @@ test('German, with long names and 20 members', async ({openPhone, server}) => {
   await app.tap(de.common.back);
   await captureAfterTap(app, de.createNight.title, 'create-night');
   await app.tap(de.common.close);
-  await app.page.getByText(NIGHT_TITLE).filter({visible: true}).first().click();
+  await app.getText(NIGHT_TITLE).click();
   await captureScreen(app, 'de-night-detail');
   await app
     .getText(de.stops.title)

@@ -1,7 +1,6 @@
-import {LIMITS, type Currency} from '@nightjar/domain';
+import {LIMITS, parseAmount, type Currency} from '@nightjar/domain';
 import type {TFunction} from 'i18next';
 import {formatAmountInput} from '../utils/formatMoney';
-import {parseAmount} from '../utils/parseAmount';
 
 /** Each function returns the message for a field, or undefined when its text is valid. */
 export function validateLength(

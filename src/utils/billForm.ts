@@ -1,5 +1,10 @@
-import {computeTip, LIMITS, sumAmounts, type Currency} from '@nightjar/domain';
-import {parseAmount} from './parseAmount';
+import {
+  computeTip,
+  LIMITS,
+  parseAmount,
+  sumAmounts,
+  type Currency,
+} from '@nightjar/domain';
 
 /** A row as a receipt prints it: `rowTotal` covers the whole quantity. */
 export interface ItemFormValues {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {splitIntoBatches} from '../collections';
 import {readDataDirectory} from '../config';
 import {createCommitQueue} from '../db/commitQueue';
 import {openDatabase} from '../db/connection';
@@ -13,7 +14,6 @@ import {
 import {upsertEventBatches} from '../modules/eventImports/upsert';
 import type {CityEvent} from '../modules/events/schemas';
 import {formatLocalDate} from '../modules/events/wallTime';
-import {splitIntoBatches} from '../modules/venues/import/batches';
 import {formatInstant, formatNullableInstant} from '../time';
 
 const USAGE = `Usage: npm run import:events -- FILE --city CITY [--from YYYY-MM-DD] [--dry-run]

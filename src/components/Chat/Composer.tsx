@@ -17,6 +17,7 @@ import {
   Footer,
   IconButton,
   Row,
+  ScrollRow,
   TextField,
   usePickPhoto,
   useQueuePhoto,
@@ -63,14 +64,16 @@ export function Composer({night}: {night: Night}): ReactNode {
   return (
     <Footer>
       {!isKeyboardVisible && (lateAction || homeAction) && (
-        <Row gap="sm" wrap>
-          {lateAction && (
-            <Button size="small" variant="outline" {...lateAction} />
-          )}
-          {homeAction && (
-            <Button size="small" variant="outline" {...homeAction} />
-          )}
-        </Row>
+        <Column style={styles.quickActions}>
+          <ScrollRow>
+            {lateAction && (
+              <Button size="small" variant="outline" {...lateAction} />
+            )}
+            {homeAction && (
+              <Button size="small" variant="outline" {...homeAction} />
+            )}
+          </ScrollRow>
+        </Column>
       )}
       <FieldError message={lengthError} />
       <Row gap="sm" align="flex-end">
@@ -104,6 +107,7 @@ export function Composer({night}: {night: Night}): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  quickActions: {marginHorizontal: -spacing.lg, marginVertical: -spacing.xs},
   box: {minHeight: sizes.touchTarget, borderRadius: radii.xl},
   input: {maxHeight: 120, paddingTop: spacing.md, paddingBottom: spacing.md},
 });

@@ -2,6 +2,7 @@ import {HOUR_MS} from '@nightjar/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useCity} from '../../context/AccountContext';
 import {useCountdown} from '../../hooks/useCountdown';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {useNow} from '../../hooks/useNow';
@@ -11,6 +12,7 @@ import type {CityEvent} from '../../services/api/generated';
 import type {Tone} from '../../theme/colors';
 import {getPalette} from '../../theme/palettes';
 import {radii, spacing} from '../../theme/tokens';
+import {isAllDay} from '../../utils/events';
 import {Column, EventPoster, Pill, Row, Text, Touchable} from '../shared';
 
 interface EventCardProps {
@@ -24,12 +26,15 @@ const RECENT_START_MS = 12 * HOUR_MS;
 function useEventTime({event, showsDay}: EventCardProps): string {
   const {t} = useTranslation();
   const {formatShortDay, formatLabelledTime} = useTimeFormat(event.city);
+  const city = useCity(event.city);
   const isLongRunning = Date.parse(event.startsAt) < useNow() - RECENT_START_MS;
   return isLongRunning
     ? t('discover.onNow')
     : joinDetails(
         showsDay && formatShortDay(event.startsAt),
-        formatLabelledTime(event.startsAt),
+        isAllDay(event, city)
+          ? t('discover.allDay')
+          : formatLabelledTime(event.startsAt),
       );
 }
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {useCity} from '../../context/AccountContext';
 import {useServices} from '../../context/ServicesContext';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
@@ -9,6 +10,7 @@ import {joinDetails} from '../../i18n/labels';
 import type {ScreenProps} from '../../navigation/types';
 import {getPalette} from '../../theme/palettes';
 import {radii, spacing} from '../../theme/tokens';
+import {getSuggestedStart} from '../../utils/events';
 import {
   Button,
   Column,
@@ -39,12 +41,13 @@ export function EventDetailScreen({
   const styles = useStyles();
   const {height} = useWindowDimensions();
   const {clock} = useServices();
+  const city = useCity(event.city);
   const {shareText} = useShare();
   const {formatPrice} = useMoneyFormat();
   const {formatDayAndTime} = useTimeFormat(event.city);
 
   function planNight(): void {
-    const startsAt = Date.parse(event.startsAt);
+    const startsAt = getSuggestedStart(event, city);
     navigation.navigate('CreateNight', {
       event,
       title,

@@ -1,4 +1,4 @@
-import {DAY_MS, DAY_START_HOUR} from '@nightjar/domain';
+import {DAY_MS, DAY_START_HOUR, HOUR_MS} from '@nightjar/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +8,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import type {CityEvent} from '../../services/api/generated';
 import {convertToWallClock, formatIsoDate} from '../../utils/cityTime';
+import {isAllDay} from '../../utils/events';
 import {buildRegion} from '../../utils/mapRegion';
 import {buildStaysUrl} from '../../utils/travelLinks';
 import {Icon, ListCard, ListRow} from '../shared';
@@ -28,8 +29,13 @@ export function EventVenue({event}: {event: CityEvent}): ReactNode {
     () => buildRegion(event, PREVIEW_SPAN_METRES),
     [event],
   );
-  const isMultiDay =
-    endsAt !== null && Date.parse(endsAt) - Date.parse(startsAt) > DAY_MS;
+  // The end is exclusive, so an event that ends at midnight ends on the day before.
+  const lastInstant = Date.parse(endsAt ?? startsAt) - 1;
+  const isMultiDay = lastInstant - Date.parse(startsAt) > DAY_MS + HOUR_MS;
+  const timeRange =
+    endsAt === null
+      ? formatLabelledTime(startsAt)
+      : `${formatTime(startsAt)} – ${formatLabelledTime(endsAt)}`;
 
   function openStays(): void {
     // An event after midnight belongs to the hotel night that began the day before.
@@ -52,14 +58,10 @@ export function EventVenue({event}: {event: CityEvent}): ReactNode {
         icon="calendarDays"
         title={
           isMultiDay
-            ? `${formatDay(startsAt)} – ${formatDay(endsAt)}`
+            ? `${formatDay(startsAt)} – ${formatDay(lastInstant)}`
             : formatDay(startsAt)
         }
-        subtitle={
-          endsAt === null
-            ? formatLabelledTime(startsAt)
-            : `${formatTime(startsAt)} – ${formatLabelledTime(endsAt)}`
-        }
+        subtitle={isAllDay(event, city) ? t('discover.allDay') : timeRange}
       />
       <ListRow
         icon="locationDot"

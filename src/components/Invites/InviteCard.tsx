@@ -47,9 +47,12 @@ export function InviteCard({invite}: {invite: Invite}): ReactNode {
       <Row gap="md">
         <NightPoster night={night} width={64} height={64} radius="md" />
         <Column grow>
-          <Text variant="label" color="accentText" numberOfLines={1}>
-            {t('invites.from', {name: inviter.displayName})}
-          </Text>
+          <Row gap="xs">
+            <Avatar person={inviter} size={20} />
+            <Text grow variant="label" color="accentText" numberOfLines={1}>
+              {t('invites.from', {name: inviter.displayName})}
+            </Text>
+          </Row>
           <Text variant="headline" numberOfLines={2}>
             {getNightTitle(t, night)}
           </Text>
@@ -65,7 +68,6 @@ export function InviteCard({invite}: {invite: Invite}): ReactNode {
             )}
           </Text>
         </Column>
-        <Avatar person={inviter} />
       </Row>
       <Row gap="sm">
         <Button

@@ -29,6 +29,9 @@ import {VenueResults} from './VenueResults';
 /** A new fix within this distance leaves the map where the user dragged it. */
 const RECENTRE_DISTANCE_METRES = 100;
 
+/** Without a position, the map shows the districts around the city centre. */
+const CITY_SPAN_METRES = 3000;
+
 export function MapScreen(): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
@@ -39,9 +42,11 @@ export function MapScreen(): ReactNode {
   const [criteria, setCriteria] = useState<VenueCriteria>({search: ''});
   const [prefersList, setPrefersList] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
-  const [targetRegion, setTargetRegion] = useState(() =>
-    buildRegion(centre, MAP_SPAN_METRES),
+  const originRegion = buildRegion(
+    centre,
+    position ? MAP_SPAN_METRES : CITY_SPAN_METRES,
   );
+  const [targetRegion, setTargetRegion] = useState(originRegion);
   const [searchCentre, setSearchCentre] = useState<Coordinates>(centre);
   const source = useVenues({
     ...searchCentre,
@@ -50,7 +55,7 @@ export function MapScreen(): ReactNode {
   });
 
   function recentreMap(): void {
-    setTargetRegion(buildRegion(centre, MAP_SPAN_METRES));
+    setTargetRegion(originRegion);
     setSearchCentre(centre);
   }
 

@@ -43,23 +43,19 @@ export function LiveNightCard({night}: {night: ListedNight}): ReactNode {
         onPress={() => navigation.navigate('NightDetail', {nightId: night.id})}>
         <NightPoster night={night} height={156} />
         <Column gap="sm" style={styles.details}>
-          <Row gap="md">
-            <Column grow>
-              <Text variant="title2" color="onPoster" numberOfLines={2}>
-                {getNightTitle(t, night)}
-              </Text>
-              <Text variant="footnote" color="onPosterMuted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            </Column>
+          <Column>
+            <Text variant="title2" color="onPoster" numberOfLines={2}>
+              {getNightTitle(t, night)}
+            </Text>
+            <Text variant="footnote" color="onPosterMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          </Column>
+          <Row gap="sm" wrap>
             <AvatarStack persons={listGoingMembers(night)} ringColor={shadow} />
+            <BalancePills transfers={night.transfers} />
+            {night.isPending && <PendingPill />}
           </Row>
-          <BalancePills transfers={night.transfers} />
-          {night.isPending && (
-            <Row>
-              <PendingPill />
-            </Row>
-          )}
         </Column>
         <Row justify="space-between" style={styles.overlay}>
           <LivePill />

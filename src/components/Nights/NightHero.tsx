@@ -31,23 +31,23 @@ export function NightHero({night}: {night: NightView}): ReactNode {
     <ColorSchemeContext value="dark">
       <Column style={{backgroundColor: getPalette(night.id).shadow}}>
         <NightPoster night={night} height={insets.top + POSTER_HEIGHT} />
-        <Row gap="md" style={styles.details}>
-          <Column grow>
-            <Text role="heading" variant="title1" color="onPoster">
-              {getNightTitle(t, night)}
-            </Text>
-            <Text variant="footnote" color="onPosterMuted">
+        <Column gap="xs" style={styles.details}>
+          <Text role="heading" variant="title1" color="onPoster">
+            {getNightTitle(t, night)}
+          </Text>
+          <Row gap="md">
+            <Text grow variant="footnote" color="onPosterMuted">
               {joinDetails(
                 formatDayAndTime(night.startedAt ?? night.startsAt),
                 t('nights.hosting', getSubject(night.hostId)),
               )}
             </Text>
-          </Column>
-          <Column gap="xs" align="flex-end">
-            <StatePill night={night} />
-            {night.pendingIds.has(night.id) && <PendingPill />}
-          </Column>
-        </Row>
+            <Column gap="xs" align="flex-end">
+              <StatePill night={night} />
+              {night.pendingIds.has(night.id) && <PendingPill />}
+            </Column>
+          </Row>
+        </Column>
       </Column>
     </ColorSchemeContext>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {joinDetails} from '../../i18n/labels';
+import {spacing} from '../../theme/tokens';
 import {
   CITY_RIDES,
   getPrefilledUrl,
@@ -102,7 +103,7 @@ function ProviderTile({
 
   return (
     <Touchable style={styles.tile} onPress={openProvider}>
-      <Card padding="sm" align="center" justify="center" style={styles.card}>
+      <Card padding="sm" align="center" style={styles.card}>
         <Icon name={provider.icon} size={24} />
         <Text variant="strong">{provider.name}</Text>
         {destination && (
@@ -120,5 +121,5 @@ function ProviderTile({
 
 const styles = StyleSheet.create({
   tile: {flex: 1},
-  card: {flexGrow: 1, minHeight: 72},
+  card: {flexGrow: 1, paddingVertical: spacing.md},
 });

@@ -1,9 +1,8 @@
-import {getAttendeeIds} from '@nightjar/domain';
+import {getAttendeeIds, parseAmount} from '@nightjar/domain';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import type {NewRound, Night} from '../../services/api/generated';
 import {getChangedFields} from '../../utils/collections';
-import {parseAmount} from '../../utils/parseAmount';
 import {findCurrentStop, getOrderByTime} from '../../utils/stops';
 import type {RoundFormValues, StopFormValues} from './stopForm';
 

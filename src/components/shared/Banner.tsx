@@ -44,7 +44,11 @@ export function Banner({
             {message ? <Text variant="footnote">{message}</Text> : null}
             {action && (
               <Row style={styles.action}>
-                <TextButton color={foreground} {...action} />
+                <TextButton
+                  color={foreground}
+                  icon="chevronRight"
+                  {...action}
+                />
               </Row>
             )}
           </Column>

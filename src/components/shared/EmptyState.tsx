@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {PALETTES, type Palette} from '../../theme/palettes';
 import {radii, spacing} from '../../theme/tokens';
@@ -9,6 +9,9 @@ import {Icon} from './Icon';
 import type {IconName} from './icons';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
+
+/** Below this window height the artwork shrinks, so that the action stays in view. */
+const COMPACT_WINDOW_HEIGHT = 720;
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -31,12 +34,13 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
-      <Row justify="center">
+      <Row justify="center" style={isCompact && styles.compactArtwork}>
         <View style={[styles.sideCard, styles.leftCard]}>
           <Icon name={icons[0]} size={28} color="muted" />
         </View>
@@ -82,6 +86,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compactArtwork: {marginVertical: -34, transform: [{scale: 0.66}]},
   column: {alignSelf: 'center', maxWidth: 300},
   actions: {alignSelf: 'center', minWidth: 240, maxWidth: '100%'},
   centreCard: {

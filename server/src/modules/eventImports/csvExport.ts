@@ -1,6 +1,7 @@
 import {CITIES, DAY_MS, type CityId} from '@nightjar/domain';
 import {setImmediate} from 'node:timers/promises';
 import Papa from 'papaparse';
+import {splitIntoBatches} from '../../collections';
 import type {Db} from '../../db/connection';
 import {formatInstant} from '../../time';
 import {formatAmount} from '../events/parsePrice';
@@ -10,7 +11,6 @@ import {
   formatLocalDate,
   formatLocalTime,
 } from '../events/wallTime';
-import {splitIntoBatches} from '../venues/import/batches';
 import type {ImportedEvent, Rejection} from './schemas';
 
 const HEADERS = [

@@ -1,6 +1,6 @@
 // Entry point of the child process that `withReaderProcess` starts.
+import {splitIntoBatches} from '../../collections';
 import {ApiError} from '../../errors';
-import {splitIntoBatches} from '../venues/import/batches';
 import type {ReaderRequest, ReadReply, ReadRequest} from './readerProcess';
 import {readEventFile} from './readEventFile';
 

@@ -1,7 +1,9 @@
 import {
   CURRENCIES,
   CURRENCY_EXPONENTS,
+  isAmbiguousAmount,
   LIMITS,
+  parseAmount,
   type Currency,
 } from '@nightjar/domain';
 import {FieldError, quoteValue} from './fieldError';
@@ -15,8 +17,6 @@ const CURRENCY_PATTERNS: Record<Currency, RegExp> = {
 const FREE_PATTERN =
   /^(free( entry| admission)?|(eintritt )?frei|kostenlos|gratis|gratuite?o?|entrée libre|ingresso libero|ingyenes)!?$/i;
 const UNKNOWN_PATTERN = /^([-–]|n\/a|tb[acd])?$/i;
-const AMOUNT_PATTERN =
-  /^(?<integer>\d+|[1-9]\d{0,2}(?:[., '’]\d{3})+)(?:[.,](?<fraction>\d\d?))?$/;
 
 export interface Price {
   priceFrom: number | null;
@@ -60,14 +60,14 @@ export function parsePrice(
     .replace(CURRENCY_PATTERNS[currency], '')
     .replace(/^(from|ab|dès|à partir de|da) |\+$|[.,][-–]/gi, '')
     .split(/[-–—/]| to /)
-    .map(amountText => parseAmount(amountText.trim(), currency, text));
+    .map(amountText => parsePriceAmount(amountText.trim(), currency, text));
   return {
     priceFrom: amounts.reduce((lowest, amount) => Math.min(lowest, amount)),
     currency,
   };
 }
 
-function parseAmount(
+function parsePriceAmount(
   text: string,
   currency: Currency,
   priceText: string,
@@ -75,23 +75,19 @@ function parseAmount(
   if (FREE_PATTERN.test(text)) {
     return 0;
   }
-  const exponent = CURRENCY_EXPONENTS[currency];
   const subject = `The price ${quoteValue(priceText)}`;
-  if (exponent > 0 && /^\d+[.,]\d{3}$/.test(text)) {
+  if (isAmbiguousAmount(text, currency)) {
     throw new FieldError(
       `${subject} is ambiguous: the separator could mark thousands or decimals. Write it with two decimals.`,
     );
   }
-  const {integer, fraction = ''} = text.match(AMOUNT_PATTERN)?.groups ?? {};
-  if (integer === undefined || Number(fraction.slice(exponent)) > 0) {
+  const amount = parseAmount(text, currency);
+  if (amount === null) {
     throw new FieldError(
       `${subject} is not an amount in ${currency}. Write a number or “Free”.`,
     );
   }
-  const amount = Number(
-    integer.replace(/\D/g, '') +
-      fraction.padEnd(exponent, '0').slice(0, exponent),
-  );
+
   if (amount > LIMITS.amount) {
     throw new FieldError(
       `${subject} is above the limit of ${formatAmount(LIMITS.amount, currency)}.`,

@@ -1,11 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
-import {groupBy} from '../../../collections';
+import {groupBy, splitIntoBatches} from '../../../collections';
 import type {Db} from '../../../db/connection';
 import type {VenueRow} from '../../../db/schema/venues';
 import {getNameKey} from '../names';
 import {insertVenueRow, updateVenueRow, type VenueRecord} from '../queries';
 import type {VenueStore} from '../service';
-import {splitIntoBatches} from './batches';
 import {findBundledMatches, findExactMatches} from './duplicates';
 import {
   readVenueFile,

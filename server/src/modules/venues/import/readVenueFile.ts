@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import {splitIntoBatches} from '../../../collections';
 import {
   createFileError,
   requireImportFileSize,
@@ -6,7 +7,6 @@ import {
 } from '../../../files/importFiles';
 import {decodeText} from '../../../files/text';
 import type {VenueRecord} from '../queries';
-import {splitIntoBatches} from './batches';
 import {parseCsvFile} from './csvFormat';
 import {RecordSet} from './duplicates';
 import {parseJsonFile} from './jsonFormats';

@@ -1,20 +1,19 @@
-import {CURRENCY_EXPONENTS, type Currency} from '@nightjar/domain';
+import {CURRENCY_EXPONENTS, type Currency} from './currencies';
 
 const CURRENCY_SYMBOL_PATTERN = /^[£$€]|(?:[£$€]|Ft)$/gi;
 const FRACTION_PATTERN = /([.,])(\d{0,2})$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,\s'’])\d{3}(?:\1\d{3})*$/;
 
 /** `1.659` could be 1659 or a mistyped 1.65. */
-const AMBIGUOUS_PATTERN = /^\d+[.,]\d{3}$/;
+export function isAmbiguousAmount(text: string, currency: Currency): boolean {
+  return CURRENCY_EXPONENTS[currency] > 0 && /^\d+[.,]\d{3}$/.test(text);
+}
 
 /** Parses what a keypad produces into minor units. Returns null for malformed or ambiguous text. */
 export function parseAmount(text: string, currency: Currency): number | null {
   const exponent = CURRENCY_EXPONENTS[currency];
   const numberText = text.trim().replace(CURRENCY_SYMBOL_PATTERN, '').trim();
-  if (
-    !/\d/.test(numberText) ||
-    (exponent > 0 && AMBIGUOUS_PATTERN.test(numberText))
-  ) {
+  if (!/\d/.test(numberText) || isAmbiguousAmount(numberText, currency)) {
     return null;
   }
 

@@ -1,4 +1,4 @@
-import {parseAmount} from './parseAmount';
+import {parseAmount} from '.';
 
 it.each([
   ['2,55', 'EUR', 255],

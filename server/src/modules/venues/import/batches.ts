@@ -1,8 +1,0 @@
-const BATCH_SIZE = 100;
-
-/** Each batch takes one event-loop turn, so that requests are served during an import. */
-export function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
-  }
-}
