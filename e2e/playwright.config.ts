@@ -56,6 +56,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'flows', testDir: 'flows'},
+    {name: 'simulation', testDir: 'simulation'},
     ...SCREEN_VARIANTS.map(({name, ...use}) => ({
       name,
       testDir: 'screens',
