@@ -62,5 +62,6 @@ export default defineConfig({
       testDir: 'screens',
       use: {...use, deviceScaleFactor: 2},
     })),
+    {name: 'bench', testDir: 'bench', timeout: 300_000},
   ],
 });

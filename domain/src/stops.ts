@@ -1,4 +1,5 @@
 import type {Rsvp} from './nightState';
+import {NIGHT_DURATION_MS} from './nightState';
 
 export const LATE_MINUTES = [5, 15, 30] as const;
 export type LateMinutes = (typeof LATE_MINUTES)[number];
@@ -35,4 +36,14 @@ export function positionStop<Stop extends {id: string; order: number}>(
   const orderedStops = stops.filter(other => other.id !== stop.id);
   orderedStops.splice(stop.order, 0, stop);
   return orderedStops.map((orderedStop, order) => ({...orderedStop, order}));
+}
+
+/** Stops move with their night's start. An event keeps its time, unless the night moves to another day. */
+export function getRescheduledStopTime(
+  stop: {at: string; eventTitle: string | null},
+  shiftMs: number,
+): number {
+  const isFixed =
+    stop.eventTitle !== null && Math.abs(shiftMs) < NIGHT_DURATION_MS;
+  return Date.parse(stop.at) + (isFixed ? 0 : shiftMs);
 }

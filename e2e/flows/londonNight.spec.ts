@@ -64,7 +64,7 @@ test('London: seven people see a play, visit two pubs and split a bill with serv
     await adaApp.fill('Amount', '35.70');
     await adaApp.tap(/^On the bill/, 'switch');
     await adaApp.tap('Save stop');
-    await expectTexts(adaApp, ['6 here · 1 drink each', 'Not sent']);
+    await expectTexts(adaApp, ['6 here · 1 drink each', 'Waiting to send']);
   });
 
   await test.step('offline, Ada splits 44.70 plus 12.5% service without Cleo', async () => {
@@ -81,7 +81,7 @@ test('London: seven people see a play, visit two pubs and split a bill with serv
     await assignItem(adaApp, 'Lager', ['You', 'Dev', 'Elif', 'Finn', 'Gita']);
     await assignItem(adaApp, 'Lime soda', ['Ben']);
     await adaApp.tap('Split it equally');
-    await expectTexts(adaApp, ['You paid £50.29 · Not sent']);
+    await expectTexts(adaApp, ['You paid £50.29 · Waiting to send']);
   });
 
   const benApp =

@@ -28,7 +28,12 @@ export function useOpenTransfers(): Loadable<Transfer[]> {
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+export function useDeleteAccount(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
   const sessionManager = useSessionManager();
-  return useMutation({mutationFn: () => sessionManager.deleteAccount()});
+  return useMutation({
+    mutationFn: () => sessionManager.deleteAccount(),
+    onSuccess: onDeleted,
+  });
 }

@@ -6,11 +6,12 @@ import {
 import {useSession} from '../context/SessionContext';
 import {
   getEventsQuery,
+  getNightEventQuery,
   getVenuesQuery,
   type EventFilter,
   type VenueFilter,
 } from '../services/api/catalogue';
-import type {CityEvent, VenueList} from '../services/api/generated';
+import type {CityEvent, Night, VenueList} from '../services/api/generated';
 import {
   buildPagedLoadable,
   replaceData,
@@ -36,6 +37,20 @@ export function useEvents(filter: EventFilter): PagedLoadable<CityEvent[]> {
     cachedEvents?.length !== 0 &&
     (query.fetchStatus !== 'idle' || query.isError);
   return buildPagedLoadable(query, isOutdated ? undefined : events);
+}
+
+/** Null while it loads, and once the event is over or deleted. */
+export function useNightEvent({
+  id,
+  eventId,
+  revision,
+}: Night): CityEvent | null {
+  const now = useNow();
+  const event = useQuery({
+    ...getNightEventQuery(useSession(), id),
+    enabled: eventId !== null && revision > 0,
+  }).data?.event;
+  return event && Date.parse(event.listedUntil) > now ? event : null;
 }
 
 /** The previous venues stay on screen while the next ones load. */

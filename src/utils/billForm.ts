@@ -5,6 +5,7 @@ import {
   sumAmounts,
   type Currency,
 } from '@nightjar/domain';
+import type {Guest} from '../services/api/generated';
 
 /** A row as a receipt prints it: `rowTotal` covers the whole quantity. */
 export interface ItemFormValues {
@@ -20,6 +21,7 @@ export interface BillFormValues {
   payerId: string;
   currency: Currency;
   participantIds: string[];
+  guestDraft: Guest | null;
   items: ItemFormValues[];
   /** The amount before tip, on a bill without items. */
   amount: string;

@@ -42,6 +42,7 @@ export const EXPECTED_STATUSES = {
   'GET /nights':                                 [401,      200,     200,    200,    200,   200, 200],
   'POST /nights':                                [401,      200,     200,    200,    200,   200, 200],
   'GET /nights/{nightId}':                       [401,      403,     403,    403,    200,   200, 200],
+  'GET /nights/{nightId}/event':                 [401,      403,     403,    403,    200,   200, 200],
   'PATCH /nights/{nightId}':                     [401,      403,     403,    403,    403,   200, 403],
   'POST /nights/{nightId}/start':                [401,      403,     403,    403,    403,   200, 403],
   'POST /nights/{nightId}/end':                  [401,      403,     403,    403,    403,   200, 403],

@@ -1,6 +1,7 @@
 import type {Currency} from '@nightjar/domain';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import type {Participants} from '../../hooks/useParticipants';
@@ -16,6 +17,8 @@ import {
   Text,
   Touchable,
 } from '../shared';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 interface BillItemRowProps {
   item: BillItem;
@@ -40,8 +43,25 @@ export const BillItemRow = memo(
     const {t} = useTranslation();
     const styles = useStyles();
     const {formatMoney} = useMoneyFormat();
+    const {width, fontScale} = useWindowDimensions();
+    const isNarrow = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
     const claimants = item.claimedBy.map(participants.getParticipant);
     const rowTotal = item.price * item.qty;
+
+    function describeClaims(): string {
+      const [firstClaimantId] = item.claimedBy;
+      if (firstClaimantId === undefined) {
+        return t('bills.nobodyYet');
+      }
+      return claimants.length === 1
+        ? participants.getLabel(firstClaimantId)
+        : t('bills.perPerson', {
+            amount: formatMoney(
+              Math.round(rowTotal / claimants.length),
+              currency,
+            ),
+          });
+    }
 
     return (
       <Row align="stretch" style={isClaimed && styles.claimed}>
@@ -64,21 +84,18 @@ export const BillItemRow = memo(
             <Row gap="xs">
               {isPending && <Icon name="clock" size={12} color="warning" />}
               <Text variant="footnote" color="muted">
-                {claimants.length === 0
-                  ? t('bills.nobodyYet')
-                  : t('bills.perPerson', {
-                      amount: formatMoney(
-                        Math.round(rowTotal / claimants.length),
-                        currency,
-                      ),
-                    })}
+                {describeClaims()}
               </Text>
             </Row>
           </Column>
         </Touchable>
         <Touchable
           aria-label={t('bills.whoHad', {item: item.name})}
-          style={[styles.half, styles.details]}
+          style={[
+            styles.half,
+            styles.details,
+            isNarrow && styles.stackedDetails,
+          ]}
           onPress={() => onOpen(item.id)}>
           {claimants.length === 0 ? (
             <Pill tone="warning" label={t('bills.unclaimed')} />
@@ -104,11 +121,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
   },
   toggle: {flex: 1, paddingLeft: spacing.md},
+  stackedDetails: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   details: {
-    maxWidth: '50%',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },

@@ -1,16 +1,17 @@
 import {LIMITS} from '@nightjar/domain';
 import type {ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 import {useSession} from '../../context/SessionContext';
 import {useNight} from '../../hooks/useNight';
 import {useParticipants} from '../../hooks/useParticipants';
-import type {Bill, BillItem, Night} from '../../services/api/generated';
+import type {Bill, BillItem, Guest, Night} from '../../services/api/generated';
 import {PersonPicker} from '../Members/PersonPicker';
 import {PersonGrid, PersonTile} from '../Members/PersonTile';
 import {Button, SheetContent, useSheet} from '../shared';
 import {canClaimForOthers, listSelectableParticipants} from './billHelpers';
-import {GuestForm} from './GuestForm';
+import {GuestForm, useSaveGuest} from './GuestForm';
 
 export function BillItemSheet({
   nightId,
@@ -43,6 +44,8 @@ function ItemClaimants({
 }): ReactNode {
   const {t} = useTranslation();
   const {closeSheet} = useSheet();
+  const saveGuest = useSaveGuest(night.id);
+  const [guestDraft, setGuestDraft] = useState<Guest | null>(null);
   const session = useSession();
   const participants = useParticipants(night);
   const itemKey = {nightId: night.id, billId: bill.id, itemId: item.id};
@@ -52,6 +55,19 @@ function ItemClaimants({
 
   function setClaim(userId: string, isClaimed: boolean): void {
     session.outbox.enqueue('setClaim', {...itemKey, userId, isClaimed});
+  }
+
+  function addGuest(): void {
+    const guestId = saveGuest(guestDraft);
+    setGuestDraft(null);
+    if (guestId !== null) {
+      setClaim(guestId, true);
+    }
+  }
+
+  function finishEditing(): void {
+    addGuest();
+    closeSheet();
   }
 
   async function splitQuantity(): Promise<void> {
@@ -78,8 +94,9 @@ function ItemClaimants({
             onToggle={setClaim}
           />
           <GuestForm
-            nightId={night.id}
-            onAdded={guestId => setClaim(guestId, true)}
+            draft={guestDraft}
+            onChange={setGuestDraft}
+            onSubmit={addGuest}
           />
         </>
       ) : (
@@ -102,7 +119,7 @@ function ItemClaimants({
           onPress={splitQuantity}
         />
       )}
-      <Button label={t('common.done')} onPress={closeSheet} />
+      <Button label={t('common.done')} onPress={finishEditing} />
     </SheetContent>
   );
 }

@@ -71,7 +71,7 @@ function BillDetail({
             ...getSubject(bill.payerId),
             amount: formatMoney(bill.total, bill.currency),
           }),
-          night.pendingIds.has(billId) && t('sync.notSent'),
+          night.pendingIds.has(billId) && t('sync.pending'),
         )}
         trailing={
           canEditBill(bill, userId) && (

@@ -55,6 +55,49 @@ it('gives a new guest the item', async () => {
   expect(screen.getByLabelText('Gran, £10.00')).toBeOnTheScreen();
 });
 
+it('keeps a guest whose name was typed but not added', async () => {
+  await openBills(buildNight());
+  await tapControl(/Split equally/);
+  await enterText('Bill amount', '90');
+  await tapControl('Add a guest without the app');
+  await enterText('Guest’s name', 'Sam');
+
+  await tapControl('Save bill');
+
+  expect(screen.getByLabelText('Sam, £30.00')).toBeOnTheScreen();
+});
+
+it('sends only the edited field of a bill', async () => {
+  const {api} = await openBill({authorId: 'ada'});
+  await tapControl('Edit bill');
+
+  await enterText('Bill title', 'Supper');
+  await tapControl('Save bill');
+
+  expect(api.getCalls('PATCH /bills/{billId}')[0].body).toEqual({
+    title: 'Supper',
+  });
+});
+
+it('returns to the bill list after deleting a bill with unsaved edits', async () => {
+  await openBill({authorId: 'ada'});
+  await tapControl('Edit bill');
+  await enterText('Bill title', 'Supper');
+
+  await tapControl('Delete bill');
+  await tapControl('Delete bill');
+
+  expect(screen.getByText('No bills yet')).toBeOnTheScreen();
+});
+
+it('does not call anyone square while items are unclaimed', async () => {
+  await openBill();
+
+  await tapControl('Settle up');
+
+  expect(screen.queryByText('You’re all square')).toBeNull();
+});
+
 it('hides editing from a member who is neither author nor payer', async () => {
   await openBill();
 

@@ -59,7 +59,7 @@ export function PaymentList({night}: {night: NightView}): ReactNode {
               formatMoney(payment.amount, payment.currency),
               t(
                 night.pendingIds.has(payment.id)
-                  ? 'sync.notSent'
+                  ? 'sync.pending'
                   : 'bills.settled',
               ),
             )}

@@ -9,6 +9,7 @@ import {getNightTitle} from '../../i18n/labels';
 import type {ScreenProps} from '../../navigation/types';
 import {PALETTES} from '../../theme/palettes';
 import {radii, spacing} from '../../theme/tokens';
+import {BalancePills} from '../Members/BalancePills';
 import {
   Banner,
   Column,
@@ -42,9 +43,9 @@ function Settlement({night}: {night: NightView}): ReactNode {
   const {t} = useTranslation();
   const {userId} = useSession();
   const {formatTotals} = useMoneyFormat();
-  const ownTransfers = night.transfers.filter(transfer =>
-    isParty(transfer, userId),
-  );
+  const ownTransfers = night.transfers
+    .filter(transfer => isParty(transfer, userId))
+    .sort((left, right) => right.amount - left.amount);
   const crewTransfers = night.transfers.filter(
     transfer => !isParty(transfer, userId),
   );
@@ -62,6 +63,7 @@ function Settlement({night}: {night: NightView}): ReactNode {
       <SyncBanner />
       <ScrollBody>
         <Column hasGutter gap="md">
+          {ownTransfers.length > 1 && <BalancePills transfers={ownTransfers} />}
           {ownTransfers.map(transfer => (
             <TransferCard
               key={getTransferKey(transfer)}
@@ -69,7 +71,7 @@ function Settlement({night}: {night: NightView}): ReactNode {
               transfer={transfer}
             />
           ))}
-          {ownTransfers.length === 0 && (
+          {ownTransfers.length === 0 && unclaimedAmount === '' && (
             <GradientCard
               palette={PALETTES.jade}
               style={styles.settledCard}

@@ -20,8 +20,14 @@ export function useBreakdown(
   if (total < subtotal) {
     return t('bills.breakdown.discount', amounts);
   }
+  if (discount > 0) {
+    return t('bills.breakdown.extras', amounts);
+  }
+  if (tax === 0) {
+    return t('bills.breakdown.service', amounts);
+  }
   return t(
-    discount + tax === 0 ? 'bills.breakdown.service' : 'bills.breakdown.extras',
+    tip === 0 ? 'bills.breakdown.tax' : 'bills.breakdown.taxAndTip',
     amounts,
   );
 }

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMarkAsRead} from '../../hooks/useMarkAsRead';
 import {useMessages} from '../../hooks/useMessages';
-import {getNightTitle, joinDetails} from '../../i18n/labels';
+import {getHomeSummary, getNightTitle} from '../../i18n/labels';
 import type {ScreenProps} from '../../navigation/types';
 import type {Night} from '../../services/api/generated';
 import {getPalette} from '../../theme/palettes';
@@ -71,18 +71,9 @@ function Chat({night}: {night: Night}): ReactNode {
 
 function ChatHeader({night}: {night: Night}): ReactNode {
   const {t} = useTranslation();
-  const goingMembers = listGoingMembers(night);
-  const homeCount = night.members.filter(
-    member => member.homeAt !== null,
-  ).length;
-  const outCount = goingMembers.filter(member => member.homeAt === null).length;
   const subtitle =
-    homeCount === 0
-      ? t('nights.goingCount', {count: goingMembers.length})
-      : joinDetails(
-          outCount > 0 && t('home.outCount', {count: outCount}),
-          t('home.homeCount', {count: homeCount}),
-        );
+    getHomeSummary(t, night) ??
+    t('nights.goingCount', {count: listGoingMembers(night).length});
   return (
     <HeaderRow>
       <BackButton />

@@ -19,7 +19,12 @@ export function MessageNotice({
   const {t} = useTranslation();
   const {kind, systemEvent, delivery} = message;
   const subject = participants.getSubject(message.senderId);
-  const status = delivery ? t('sync.notSent') : time;
+  const status = delivery
+    ? t(delivery.status === 'failed' ? 'sync.notSent' : 'sync.pending')
+    : time;
+  if (message.isDeleted) {
+    return <Pill tone="muted" label={t('chat.deleted')} />;
+  }
   const pendingIcon = delivery && 'clock';
 
   if (kind === 'late') {

@@ -4,8 +4,8 @@ import type {ChatMessage} from '../../services/api/messages';
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Late, home and system messages are notices; the others are bubbles. */
-export function isNotice({kind, isDeleted}: ChatMessage): boolean {
-  return !isDeleted && kind !== 'text' && kind !== 'photo';
+export function isNotice({kind}: ChatMessage): boolean {
+  return kind !== 'text' && kind !== 'photo';
 }
 
 /** Consecutive bubbles from one sender share a name, an avatar and a time. */

@@ -5,6 +5,7 @@ import {useSession} from '../../context/SessionContext';
 import {useCrew} from '../../hooks/useCrew';
 import {useInviteLink} from '../../hooks/useInviteLink';
 import {useNight} from '../../hooks/useNight';
+import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {getErrorMessage, getNightTitle} from '../../i18n/labels';
 import type {InviteLink, Night} from '../../services/api/generated';
 import {setInclusion} from '../../utils/collections';
@@ -44,6 +45,7 @@ function InviteLinkCard({night}: {night: Night}): ReactNode {
   const {shareText} = useShare();
   const {closeSheet} = useSheet();
   const copyText = useCopy();
+  const {formatDay} = useTimeFormat(night.city);
   const source = useInviteLink(night);
   const link = source.data;
 
@@ -81,6 +83,11 @@ function InviteLinkCard({night}: {night: Night}): ReactNode {
           <Text variant="title2" selectable color={link ? 'text' : 'muted'}>
             {link ? formatCode(link.linkCode) : '…'}
           </Text>
+          {link && (
+            <Text variant="footnote" color="muted">
+              {t('invites.expiry', {day: formatDay(link.expiresAt)})}
+            </Text>
+          )}
         </Column>
         {link && (
           <IconButton

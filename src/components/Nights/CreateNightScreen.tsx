@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useProfile} from '../../context/AccountContext';
+import {useChosenCity} from '../../context/ChosenCityContext';
 import {useCreateNight} from '../../hooks/useCreateNight';
 import {useCrew} from '../../hooks/useCrew';
 import {useNow} from '../../hooks/useNow';
@@ -43,10 +44,11 @@ export function CreateNightScreen({
   const {t} = useTranslation();
   const {openSheet} = useSheet();
   const {homeCity} = useProfile();
+  const [chosenCity] = useChosenCity();
   const createNight = useCreateNight();
   const crew = useCrew().data ?? [];
 
-  const [city, setCity] = useState(prefill.city ?? homeCity);
+  const [city, setCity] = useState(prefill.city ?? chosenCity ?? homeCity);
   const [inviteeIds, setInviteeIds] = useState(prefill.inviteeIds ?? []);
   const [firstStop, setFirstStop] = useState(() =>
     getInitialFirstStop(prefill),

@@ -24,12 +24,13 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
   const lateMembers = isOver
     ? []
     : night.members.filter(member => member.lateMinutes !== null);
-  const unansweredCount = night.members.filter(
-    member => member.rsvp === 'none',
-  ).length;
+  const unansweredNames = night.members
+    .filter(member => member.rsvp === 'none')
+    .map(member => member.displayName);
   const inviteCount = night.invitedUserIds.length;
   const pendingRsvpLabel = joinDetails(
-    unansweredCount > 0 && t('rsvp.unanswered', {count: unansweredCount}),
+    unansweredNames.length > 0 &&
+      t('rsvp.unanswered', {names: unansweredNames.join(', ')}),
     inviteCount > 0 && t('invites.invited', {count: inviteCount}),
   );
 
@@ -41,7 +42,7 @@ export function CrewCard({night}: {night: NightView}): ReactNode {
           onPress={() => navigation.navigate('Crew', {nightId})}
         />
         {!isOver && pendingRsvpLabel !== '' && (
-          <Text variant="footnote" color="muted">
+          <Text variant="footnote" color="muted" numberOfLines={3}>
             {pendingRsvpLabel}
           </Text>
         )}

@@ -25,7 +25,7 @@ export function NightActionBar({
   return (
     <Footer isRaised>
       <Row gap="sm" wrap>
-        <Row justify="space-around" style={styles.shortcuts}>
+        <Row gap="sm" justify="space-around" style={styles.shortcuts}>
           <Shortcut
             icon="comment"
             label={t('chat.title')}

@@ -19,8 +19,10 @@ import {StopTimeline} from '../Stops/StopTimeline';
 import {CrewCard} from './CrewCard';
 import {MainNightAction} from './MainNightAction';
 import {NightActionBar} from './NightActionBar';
+import {NightEvent} from './NightEvent';
 import {NightHero} from './NightHero';
 import {NightMenuSheet} from './NightMenuSheet';
+import {NightStatusCard} from './NightStatusCard';
 import {NotificationPrompt} from './NotificationPrompt';
 import {QuickActions} from './QuickActions';
 
@@ -81,8 +83,10 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       <Column hasGutter gap="sm" style={{marginTop: spacing.md}}>
         <CrewCard night={night} />
         <QuickActions night={night} />
+        <NightStatusCard night={night} />
       </Column>
       <StopTimeline night={night} />
+      <NightEvent night={night} />
       {!isNightOver(night.state) && (
         <Column padding="lg">
           <NotificationPrompt />

@@ -39,7 +39,10 @@ export function NightHero({night}: {night: NightView}): ReactNode {
             <Text grow variant="footnote" color="onPosterMuted">
               {joinDetails(
                 formatDayAndTime(night.startedAt ?? night.startsAt),
-                t('nights.hosting', getSubject(night.hostId)),
+                t(
+                  night.state === 'ended' ? 'nights.hosted' : 'nights.hosting',
+                  getSubject(night.hostId),
+                ),
               )}
             </Text>
             <Column gap="xs" align="flex-end">

@@ -13,12 +13,14 @@ import {
   SheetContent,
   useShare,
   useSheet,
+  useToast,
 } from '../shared';
 
 export function NightMenuSheet({night}: {night: Night}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {openSheet} = useSheet();
+  const showToast = useToast();
   const {shareFile} = useShare();
   const {outbox, userId} = useSession();
   const nightId = night.id;
@@ -26,7 +28,7 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
   const isPlanning = night.state === 'planning';
 
   function confirmAction(
-    action: 'end' | 'cancel' | 'leave',
+    action: 'start' | 'end' | 'cancel' | 'leave',
     onConfirm: () => void,
   ): void {
     openSheet(
@@ -45,6 +47,13 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
       mimeType: 'text/calendar',
       content: buildCalendarFile(night, getNightTitle(t, night)),
     });
+  }
+
+  function clearOwnDrinks(): void {
+    for (const stop of night.stops) {
+      outbox.enqueue('setOwnDrinks', {nightId, stopId: stop.id, drinks: 0});
+    }
+    showToast(t('nightMenu.noDrinksDone'));
   }
 
   function leaveNight(): void {
@@ -67,6 +76,15 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
             onPress={shareCalendarFile}
           />
         )}
+        {!isPlanning &&
+          night.stops.some(stop => (stop.ownDrinks ?? stop.drinks) > 0) && (
+            <SheetAction
+              icon="glassWater"
+              title={t('nightMenu.noDrinks')}
+              subtitle={t('stops.ownDrinksDetail')}
+              onPress={clearOwnDrinks}
+            />
+          )}
         {isHost && (
           <SheetAction
             icon="pen"
@@ -75,10 +93,14 @@ export function NightMenuSheet({night}: {night: Night}): ReactNode {
           />
         )}
         {isHost && isPlanning && (
-          <SheetAction
+          <ListRow
             icon="play"
             title={t('nightMenu.start')}
-            onPress={() => outbox.enqueue('startNight', {nightId})}
+            onPress={() =>
+              confirmAction('start', () =>
+                outbox.enqueue('startNight', {nightId}),
+              )
+            }
           />
         )}
         {isHost && night.state === 'live' && (

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../test/createFakeServices';
-import {buildInvite, buildNight} from '../../../test/fixtures';
+import {buildEvent, buildInvite, buildNight} from '../../../test/fixtures';
 import {
   advanceTime,
   enterText,
@@ -113,4 +113,16 @@ it('hides an invite that expired while cached', async () => {
   await renderTab(services, 'Nights');
 
   expect(screen.queryByText('Invite from Ben')).toBeNull();
+});
+
+it('leads from a night to the tickets of its event', async () => {
+  const services = createFakeServices({night: buildNight({eventId: 'event'})});
+  services.api.setResponse('GET /nights/{nightId}/event', {
+    event: buildEvent(),
+  });
+  await renderNight(services);
+
+  await tapControl(/The Paper Duchess/);
+
+  expect(getControl('Book tickets')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDeleteAccount, useOpenTransfers} from '../../hooks/useAccountData';
@@ -18,6 +19,7 @@ import {
   Screen,
   ScrollBody,
   useSheet,
+  useToast,
 } from '../shared';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -35,7 +37,9 @@ export function DeleteAccountScreen(): ReactNode {
 function DeletionDetails({transfers}: {transfers: Transfer[]}): ReactNode {
   const {t} = useTranslation();
   const {openSheet} = useSheet();
-  const deletion = useDeleteAccount();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const deletion = useDeleteAccount(() => showToast(t('deletion.done')));
 
   function confirmDeletion(): void {
     openSheet(
@@ -56,7 +60,12 @@ function DeletionDetails({transfers}: {transfers: Transfer[]}): ReactNode {
             <Banner
               icon="triangleExclamation"
               title={t('deletion.unsettledTitle')}
-              message={t('deletion.unsettledMessage')}>
+              message={t('deletion.unsettledMessage')}
+              action={{
+                label: t('deletion.showNights'),
+                onPress: () =>
+                  navigation.navigate('Tabs', {screen: 'Nights'}, {pop: true}),
+              }}>
               <BalancePills transfers={transfers} />
             </Banner>
           )}

@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
+import {useNights} from '../../hooks/useNights';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {getNightTitle, joinDetails} from '../../i18n/labels';
 import type {MonthStats, NightStats} from '../../services/api/generated';
@@ -85,6 +86,9 @@ function NightStatsRow({night}: {night: NightStats}): ReactNode {
   const navigation = useNavigation();
   const {formatTotals} = useMoneyFormat();
   const {formatShortDay} = useTimeFormat(night.city);
+  const isFormerNight = useNights().data?.former.some(
+    ({id}) => id === night.id,
+  );
   return (
     <ListRow
       leading={<NightPoster night={night} width={48} height={48} radius="md" />}
@@ -100,7 +104,11 @@ function NightStatsRow({night}: {night: NightStats}): ReactNode {
           {formatTotals([...night.shares, ...night.rounds])}
         </Text>
       }
-      onPress={() => navigation.navigate('NightDetail', {nightId: night.id})}
+      onPress={() =>
+        navigation.navigate(isFormerNight ? 'SettleUp' : 'NightDetail', {
+          nightId: night.id,
+        })
+      }
     />
   );
 }

@@ -80,6 +80,7 @@ export function PlaceFields({
       <ListRow
         icon="clock"
         title={t('time.time')}
+        subtitle={onChange && t(`cities.${night.city}`)}
         value={onChange ? undefined : formatLabelledTime(stop.at)}
         trailing={
           onChange && (

@@ -11,8 +11,9 @@ import {StyleSheet} from 'react-native';
 import {useSession} from '../../context/SessionContext';
 import type {NightView} from '../../hooks/useNight';
 import {useParticipants} from '../../hooks/useParticipants';
-import {validateOptionalAmount} from '../../i18n/validation';
+import {validateAmount} from '../../i18n/validation';
 import {spacing} from '../../theme/tokens';
+import {getChangedFields} from '../../utils/collections';
 import type {StopFields} from '../../utils/stops';
 import {PersonChips} from '../Members/PersonPicker';
 import {
@@ -82,7 +83,7 @@ export function RoundFields({
 function RoundCard({
   night,
   control,
-  round: {currency},
+  round,
   index,
   onRemove,
 }: RoundFieldsProps & {
@@ -115,9 +116,13 @@ function RoundCard({
             name={`rounds.${index}.amount`}
             variant="title2"
             label={t('rounds.amount')}
-            currency={currency}
+            currency={round.currency}
             isErrorHidden
-            validate={text => validateOptionalAmount(t, text, currency)}
+            validate={(text, {rounds}) =>
+              getChangedFields(round, rounds[index] ?? round) === null
+                ? undefined
+                : validateAmount(t, text, round.currency)
+            }
           />
         }
       />

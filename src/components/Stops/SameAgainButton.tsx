@@ -18,7 +18,7 @@ export function SameAgainButton({
   night: Night;
   round: Round;
 }): ReactNode {
-  const {amount, currency, drinks, isOnBill} = round;
+  const {amount, currency, drinks} = round;
   const {t} = useTranslation();
   const {clock} = useServices();
   const {outbox, userId} = useSession();
@@ -44,7 +44,7 @@ export function SameAgainButton({
         amount,
         currency,
         drinks,
-        isOnBill,
+        isOnBill: round.isOnBill && stopId === round.stopId,
         boughtAt: new Date(now).toISOString(),
       },
     });

@@ -40,6 +40,16 @@ it('saves a free-text stop with a round while venues are unavailable', async () 
   expect(screen.getByText('£12.50')).toBeOnTheScreen();
 });
 
+it('asks for the amount of a round whose buyer was chosen', async () => {
+  await openStop({rounds: []});
+  await tapControl('Add a round');
+  await tapControl('Ben', 'radio');
+
+  await tapControl('Save stop');
+
+  expect(screen.getByText('Enter an amount like 12.50.')).toBeOnTheScreen();
+});
+
 it('sends only the field that changed', async () => {
   const {api} = await openStop();
 

@@ -10,6 +10,7 @@ import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {joinDetails} from '../../i18n/labels';
 import type {Stop} from '../../services/api/generated';
 import {radii, sizes, spacing} from '../../theme/tokens';
+import {findMember} from '../../utils/nights';
 import {Column, Icon, PendingPill, Pill, Row, Text, Touchable} from '../shared';
 import {RoundLine} from './RoundLine';
 
@@ -33,10 +34,12 @@ export function TimelineStop({
   const navigation = useNavigation();
   const participants = useParticipants(night);
   const {formatTime} = useTimeFormat(night.city);
+  const presentCount = getAttendeeIds(stop, night.members).filter(
+    userId => findMember(night, userId)?.homeAt === null,
+  ).length;
   const details = joinDetails(
     stop.eventTitle,
-    phase === 'current' &&
-      t('stops.hereCount', {count: getAttendeeIds(stop, night.members).length}),
+    phase === 'current' && t('stops.hereCount', {count: presentCount}),
     stop.drinks > 0 && t('stops.drinksEachCount', {count: stop.drinks}),
     stop.foods > 0 && t('stops.foodCount', {count: stop.foods}),
   );

@@ -12,7 +12,7 @@ import {
 export interface RoundFormValues {
   roundId: string;
   buyerId: string;
-  /** The text of its field. A round without an amount is not saved. */
+  /** The text of its field. A blank round that was never edited is not saved. */
   amount: string;
   currency: Currency;
   drinks: number;

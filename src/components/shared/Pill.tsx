@@ -55,7 +55,7 @@ export function LivePill(): ReactNode {
 /** The clock mark of a queued change. */
 export function PendingPill(): ReactNode {
   const {t} = useTranslation();
-  return <Pill tone="warning" icon="clock" label={t('sync.notSent')} />;
+  return <Pill tone="warning" icon="clock" label={t('sync.pending')} />;
 }
 
 const MAX_BADGE_COUNT = 99;

@@ -43,6 +43,7 @@ import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faFlagCheckered} from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import {faGift} from '@fortawesome/free-solid-svg-icons/faGift';
+import {faGlassWater} from '@fortawesome/free-solid-svg-icons/faGlassWater';
 import {faHouse} from '@fortawesome/free-solid-svg-icons/faHouse';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faInbox} from '@fortawesome/free-solid-svg-icons/faInbox';
@@ -132,6 +133,7 @@ export const ICONS = {
   flag: faFlag,
   flagCheckered: faFlagCheckered,
   gift: faGift,
+  glassWater: faGlassWater,
   house: faHouse,
   image: faImage,
   inbox: faInbox,

@@ -1,6 +1,6 @@
 import {CITIES} from '@nightjar/domain';
 import type {EndpointInput} from './ApiClient';
-import type {EventPage, VenueList} from './generated';
+import type {CityEvent, EventPage, VenueList} from './generated';
 import {
   defineQuery,
   TRANSIENT,
@@ -24,6 +24,15 @@ export function getEventsQuery(
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
   };
+}
+
+export function getNightEventQuery(
+  {api}: QuerySource,
+  nightId: string,
+): Query<{event: CityEvent | null}> {
+  return defineQuery(['nightEvent', nightId], () =>
+    api.request('GET /nights/{nightId}/event', {path: {nightId}}),
+  );
 }
 
 /** Only a city centre's venues are kept on the device, which therefore holds no trail of locations. */

@@ -44,6 +44,14 @@ export const memberships = sqliteTable(
     rsvp: text({enum: RSVPS}).notNull(),
     lateMinutes: integer(),
     homeAt: integer(),
+    /** When the user left or was removed; null while active. */
+    leftAt: integer(),
+    /** The night when the user left or was removed, who sees no later edit; null while active. */
+    nightAtDeparture: text({mode: 'json'}).$type<{
+      title: string;
+      startsAt: number;
+      revision: number;
+    }>(),
     /** The sequence of the last message that the user has read. */
     readSequence: integer().notNull().default(0),
     /** The night's revision when the user last joined; orders members by seniority. */

@@ -8,6 +8,7 @@ import {photos} from '../../db/schema/photos';
 import {reports} from '../../db/schema/reports';
 import {formatInstant, formatNullableInstant} from '../../time';
 import {isBillVisible} from '../bills/service';
+import {getVisibleNight} from '../memberships/authorization';
 import {
   getNight,
   isActive,
@@ -81,7 +82,10 @@ function exportNight(
   {db, userId}: UserContext,
   membership: MembershipRow,
 ): ExportedNight {
-  const {id, title, city, startsAt} = getNight(db, membership.nightId);
+  const {id, title, city, startsAt} = getVisibleNight(
+    getNight(db, membership.nightId),
+    membership,
+  );
   const {bills, payments} = loadSettlement(db, id, listMembers(db, id));
   return {
     id,

@@ -1,6 +1,8 @@
+import {z} from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute';
-import {eventPageSchema, eventQuerySchema} from './schemas';
-import {listEvents} from './service';
+import {nightParamsSchema} from '../../http/schemas';
+import {eventPageSchema, eventQuerySchema, eventSchema} from './schemas';
+import {findNightEvent, listEvents} from './service';
 
 export const eventRoutes: Route[] = [
   defineRoute(
@@ -12,5 +14,15 @@ export const eventRoutes: Route[] = [
       response: eventPageSchema,
     },
     (context, {query}) => listEvents(context, query),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/nights/{nightId}/event',
+      summary: 'Read the event that a night was planned from',
+      params: nightParamsSchema,
+      response: z.object({event: eventSchema.nullable()}),
+    },
+    (context, {params}) => ({event: findNightEvent(context, params.nightId)}),
   ),
 ];

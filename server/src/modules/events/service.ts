@@ -1,11 +1,14 @@
 import {DAY_MS} from '@nightjar/domain';
 import {and, eq, gt, like, lt, lte, sql, type SQL} from 'drizzle-orm';
-import type {AppContext} from '../../context';
+import type {AppContext, UserContext} from '../../context';
 import {events, isMultiDayEvent, type EventRow} from '../../db/schema/events';
 import {slicePage} from '../../http/cursors';
 import {normalizeSearchText} from '../../searchText';
 import {formatInstant, formatNullableInstant} from '../../time';
+import {requireMember} from '../memberships/authorization';
+import {getNight} from '../memberships/queries';
 import {getPhotoUrl} from '../photos/storage';
+import {findEvent} from './queries';
 import type {CityEvent, EventPage, EventQuery} from './schemas';
 import {getListingPeriod} from './windows';
 
@@ -47,6 +50,17 @@ export function listEvents(
   ];
   const {rows, nextCursor} = slicePage(matchingRows, PAGE_SIZE);
   return {events: rows.map(serializeEvent), nextCursor};
+}
+
+/** Null when the night has no event, or its event was deleted. */
+export function findNightEvent(
+  context: UserContext,
+  nightId: string,
+): CityEvent | null {
+  requireMember(context, nightId);
+  const {eventId} = getNight(context.db, nightId);
+  const event = eventId === null ? undefined : findEvent(context.db, eventId);
+  return event === undefined ? null : serializeEvent(event);
 }
 
 function serializeEvent(event: EventRow): CityEvent {

@@ -38,6 +38,8 @@ export function joinNight(
     rsvp,
     status: 'active',
     lateMinutes: null,
+    leftAt: null,
+    nightAtDeparture: null,
     joinedRevision: revision,
   });
   return {revision};
@@ -96,13 +98,22 @@ export function endMembership(
 ): Revision {
   const {db, now, realtime, afterCommit} = context;
   const night = getNight(db, nightId);
+  const departure = {
+    status,
+    leftAt: now,
+    nightAtDeparture: {
+      title: night.title,
+      startsAt: night.startsAt,
+      revision: night.revision,
+    },
+  };
   // A remaining Going answer would count the night in the stats of a user who left before it started.
   updateMembership(
     db,
     {nightId, userId},
     getNightState(night, now) === 'planning'
-      ? {status, rsvp: 'none'}
-      : {status},
+      ? {...departure, rsvp: 'none'}
+      : departure,
   );
   deleteNightNotifications(db, userId, nightId);
   afterCommit(() => realtime.leaveNight(userId, nightId));

@@ -26,6 +26,15 @@ export function requireCurrentOrFormerMember(
   return membership;
 }
 
+/** A former member sees the title and time as they were on departure. */
+export function getVisibleNight(
+  night: NightRow,
+  membership: MembershipRow | undefined,
+): NightRow {
+  const {title, startsAt} = membership?.nightAtDeparture ?? night;
+  return {...night, title, startsAt};
+}
+
 export function requireHost(context: UserContext, nightId: string): NightRow {
   requireMember(context, nightId);
   const night = getNight(context.db, nightId);

@@ -1,4 +1,8 @@
-import {getNightState, type NightState} from '@nightjar/domain';
+import {
+  getNightState,
+  getRescheduledStopTime,
+  type NightState,
+} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import {nights, type NightRow} from '../../db/schema/nights';
 import {ApiError, createDuplicateIdError} from '../../errors';
@@ -10,6 +14,7 @@ import {findNight, updateNight} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
 import {postSystemMessage} from '../messages/service';
 import {notifyMembers} from '../notifications/service';
+import {listStops, updateStopTime} from '../stops/queries';
 import type {NewNight, NightChanges} from './schemas';
 
 export function createNight(context: WriteContext, night: NewNight): Created {
@@ -44,6 +49,13 @@ export function editNight(
       'planning',
     ]);
     updateNight(context.db, nightId, {startsAt, window});
+    for (const stop of listStops(context.db, nightId, context.userId)) {
+      updateStopTime(
+        context.db,
+        stop.id,
+        getRescheduledStopTime(stop, startsAt - night.startsAt),
+      );
+    }
     postSystemMessage(context, nightId, 'rescheduled');
     notifyMembers(context, nightId, {kind: 'rescheduled'});
   }

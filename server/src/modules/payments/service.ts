@@ -1,4 +1,4 @@
-import {countPairPayments} from '@nightjar/domain';
+import {countPairPayments, type Transfer} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import type {PaymentRow} from '../../db/schema/bills';
 import {ApiError, createDuplicateIdError, requireFound} from '../../errors';
@@ -43,6 +43,16 @@ export function recordPayment(
   if (findPayment(db, payment.id) !== undefined) {
     throw createDuplicateIdError(payment.id);
   }
+  if (
+    !isActive(requireCurrentOrFormerMember(context, nightId)) &&
+    payment.amount > (findTransfer(context, payment)?.amount ?? 0)
+  ) {
+    throw new ApiError(
+      'forbidden',
+      `amount (${payment.amount}) exceeds the former member's open transfer`,
+      'amount',
+    );
+  }
   insertPayment(db, payment);
   const otherPartyId =
     userId === payment.senderId ? payment.recipientId : payment.senderId;
@@ -73,15 +83,13 @@ export function sendPaymentReminder(
   nightId: string,
   {senderId, currency}: Pick<NewPayment, 'senderId' | 'currency'>,
 ): void {
-  const {db, userId} = context;
   requireCurrentOrFormerMember(context, nightId);
-  const {transfers} = loadSettlement(db, nightId, listMembers(db, nightId));
-  const debt = transfers.find(
-    transfer =>
-      transfer.senderId === senderId &&
-      transfer.recipientId === userId &&
-      transfer.currency === currency,
-  );
+  const debt = findTransfer(context, {
+    nightId,
+    senderId,
+    recipientId: context.userId,
+    currency,
+  });
   // A queued reminder can arrive after the debt was settled.
   if (debt !== undefined) {
     notifyUser(context, senderId, nightId, {
@@ -90,6 +98,23 @@ export function sendPaymentReminder(
       currency,
     });
   }
+}
+
+function findTransfer(
+  {db}: WriteContext,
+  {
+    nightId,
+    senderId,
+    recipientId,
+    currency,
+  }: Omit<Transfer, 'amount'> & {nightId: string},
+): Transfer | undefined {
+  return loadSettlement(db, nightId, listMembers(db, nightId)).transfers.find(
+    transfer =>
+      transfer.senderId === senderId &&
+      transfer.recipientId === recipientId &&
+      transfer.currency === currency,
+  );
 }
 
 function requireParty(context: WriteContext, payment: PaymentRow): void {

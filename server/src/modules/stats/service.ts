@@ -12,6 +12,7 @@ import type {UserContext, WriteContext} from '../../context';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {monthStats} from '../../db/schema/stats';
 import {dayjs, formatInstant, formatNullableInstant} from '../../time';
+import {getVisibleNight} from '../memberships/authorization';
 import {listMembershipsWithNights} from '../memberships/queries';
 import {getCachedSettlement} from '../payments/settlement';
 import {listRounds, listStops} from '../stops/queries';
@@ -75,13 +76,13 @@ function computeNightStats(
   night: NightRow,
   membership: MembershipRow,
 ): NightStats {
-  const {id, title, city} = night;
+  const {id, title, city, startsAt} = getVisibleNight(night, membership);
   const hasStarted = ['live', 'ended'].includes(
     getNightState(night, clock.now()),
   );
   const member = {
     ...membership,
-    homeAt: formatNullableInstant(membership.homeAt),
+    homeAt: formatNullableInstant(membership.homeAt ?? membership.leftAt),
   };
   const drinkCounts = listStops(db, id, userId).map(
     stop =>
@@ -93,7 +94,7 @@ function computeNightStats(
     id,
     title,
     city,
-    startsAt: formatInstant(night.startsAt),
+    startsAt: formatInstant(startsAt),
     isAttended: hasStarted && membership.rsvp === 'going',
     drinks: hasStarted ? sumAmounts(drinkCounts) : 0,
     ...computeSpending({bills, rounds: listRounds(db, id)}, userId),

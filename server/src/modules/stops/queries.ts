@@ -71,6 +71,10 @@ export function updateStopOrder(
   db.update(stops).set({order}).where(eq(stops.id, id)).run();
 }
 
+export function updateStopTime(db: Db, stopId: string, at: number): void {
+  db.update(stops).set({at}).where(eq(stops.id, stopId)).run();
+}
+
 export function deleteStopRow(db: Db, stopId: string): void {
   db.delete(stops).where(eq(stops.id, stopId)).run();
 }

@@ -1,4 +1,4 @@
-import {and, desc, eq, max, ne, sql} from 'drizzle-orm';
+import {and, desc, eq, lte, max, ne, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {prepareStatement, type Db} from '../../db/connection';
 import {memberships, nights} from '../../db/schema/nights';
@@ -30,6 +30,10 @@ const selectCrewUsers = prepareStatement(db => {
         ne(ownMemberships.status, 'removed'),
         ne(memberships.status, 'removed'),
         ne(memberships.userId, ownMemberships.userId),
+        lte(
+          memberships.joinedRevision,
+          sql`coalesce(${ownMemberships.nightAtDeparture} ->> 'revision', ${nights.revision})`,
+        ),
       ),
     )
     .groupBy(memberships.userId)

@@ -28,6 +28,14 @@ export function ItemFields(): ReactNode {
   });
   return (
     <>
+      <Row justify="space-between" gap="md">
+        <Text variant="overline" color="muted">
+          {t('billEditor.itemPlaceholder')}
+        </Text>
+        <Text variant="overline" color="muted">
+          {t('billEditor.lineTotal')}
+        </Text>
+      </Row>
       {fields.map((field, index) => (
         <ItemRow key={field.id} index={index} onRemove={remove} />
       ))}

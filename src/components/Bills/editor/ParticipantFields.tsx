@@ -8,7 +8,7 @@ import {setInclusion} from '../../../utils/collections';
 import {PersonChips, PersonPicker} from '../../Members/PersonPicker';
 import {FieldError, Section} from '../../shared';
 import {listSelectableParticipants} from '../billHelpers';
-import {GuestForm} from '../GuestForm';
+import {GuestForm, useSaveGuest} from '../GuestForm';
 import {useBillForm, useFormTotals} from './useBillForm';
 
 export function ParticipantFields({
@@ -24,6 +24,8 @@ export function ParticipantFields({
   const {control, currency} = useBillForm();
   const {total} = useFormTotals();
   const payer = useController({control, name: 'payerId'}).field;
+  const guestDraft = useController({control, name: 'guestDraft'}).field;
+  const saveGuest = useSaveGuest(night.id);
   const {field, fieldState} = useController({
     control,
     name: 'participantIds',
@@ -34,6 +36,14 @@ export function ParticipantFields({
 
   const setSelected = (userId: string, isSelected: boolean): void =>
     field.onChange(setInclusion(selectedIds, userId, isSelected));
+
+  function addGuest(): void {
+    const guestId = saveGuest(guestDraft.value);
+    guestDraft.onChange(null);
+    if (guestId !== null) {
+      setSelected(guestId, true);
+    }
+  }
 
   return (
     <>
@@ -65,8 +75,9 @@ export function ParticipantFields({
         />
         <FieldError message={fieldState.error?.message} />
         <GuestForm
-          nightId={night.id}
-          onAdded={guestId => setSelected(guestId, true)}
+          draft={guestDraft.value}
+          onChange={guestDraft.onChange}
+          onSubmit={addGuest}
         />
       </Section>
     </>

@@ -1,4 +1,9 @@
-import {CITIES, type Currency, type PricedItem} from '@nightjar/domain';
+import {
+  CITIES,
+  getAttendeeIds,
+  type Currency,
+  type PricedItem,
+} from '@nightjar/domain';
 import {v4 as generateUuid} from 'uuid';
 import type {Bill, Night} from '../../../services/api/generated';
 import type {BillFormValues, ItemFormValues} from '../../../utils/billForm';
@@ -23,12 +28,19 @@ export function buildNewBillValues(
   hasItems: boolean,
   now: number,
 ): BillFormValues {
+  const currentStop = findCurrentStop(night, now);
+  // Someone who was home before the current stop began is left off its bill.
+  const presentIds = currentStop
+    ? getAttendeeIds({at: currentStop.at, attendeeIds: null}, night.members)
+    : [];
   return {
-    title: findCurrentStop(night, now)?.placeName ?? '',
+    title: currentStop?.placeName ?? '',
     receiptTotal: '',
     payerId,
     currency: CITIES[night.city].currency,
-    participantIds: getUserIds(listGoingMembers(night)),
+    participantIds:
+      presentIds.length > 0 ? presentIds : getUserIds(listGoingMembers(night)),
+    guestDraft: null,
     items: hasItems ? [buildBlankItem()] : [],
     amount: '',
     discount: '',
@@ -48,6 +60,7 @@ export function buildStoredBillValues(
     payerId,
     currency,
     participantIds,
+    guestDraft: null,
     ...formatAmounts(bill, currency, language),
     receiptTotal: '',
     amount:

@@ -14,6 +14,7 @@ import {
 } from '../../../utils/billForm';
 import {getChangedFields} from '../../../utils/collections';
 import {useQueuePhoto, useToast} from '../../shared';
+import {useSaveGuest} from '../GuestForm';
 
 type EditableFields = Omit<BillFields, 'id' | 'state' | 'mode'>;
 
@@ -34,6 +35,7 @@ export function useSaveBill(
   const navigation = useNavigation();
   const {outbox} = useSession();
   const queuePhoto = useQueuePhoto();
+  const saveGuest = useSaveGuest(nightId);
   const showToast = useToast();
 
   function createBill(bill: BillFields): void {
@@ -78,15 +80,17 @@ export function useSaveBill(
     }
 
     const items = parseFormItems(values);
-    const fields = {
-      ...amounts,
-      payerId,
-      currency,
-      participantIds,
-      items,
-      title: values.title.trim(),
-    };
     exitForm(() => {
+      const guestId = saveGuest(values.guestDraft);
+      const fields = {
+        ...amounts,
+        payerId,
+        currency,
+        participantIds:
+          guestId === null ? participantIds : [...participantIds, guestId],
+        items,
+        title: values.title.trim(),
+      };
       if (initialBill === undefined) {
         createBill({
           ...fields,
