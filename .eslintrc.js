@@ -2,7 +2,7 @@ const {readdirSync} = require('node:fs');
 const path = require('node:path');
 
 const SHARED_FEATURES = ['shared', 'Venues', 'Members'];
-const EMBEDDED_FEATURES = {Nights: ['Stops', 'Invites']};
+const EMBEDDED_FEATURES = {Nights: ['Stops', 'Invites', 'Discover']};
 
 const featureZones = readdirSync(path.join(__dirname, 'src/components')).map(
   feature => ({

@@ -8,8 +8,8 @@ import {useNow} from '../../hooks/useNow';
 import type {Stop} from '../../services/api/generated';
 import {findCurrentStop} from '../../utils/stops';
 import {Column, ListCard, ListRow, Section} from '../shared';
+import {useStopCapacity} from '../Venues/useStopCapacity';
 import {TimelineStop, type StopPhase} from './TimelineStop';
-import {useStopCapacity} from './useStopCapacity';
 
 export function StopTimeline({night}: {night: NightView}): ReactNode {
   const {t} = useTranslation();

@@ -20,8 +20,8 @@ import {
   useSheet,
   useUndoToast,
 } from '../shared';
-import {useStopCapacity} from '../Stops/useStopCapacity';
 import {useDirections} from './useDirections';
+import {useStopCapacity} from './useStopCapacity';
 import {formatDistance} from './VenueRow';
 import {getVenuePlace} from './venueStyles';
 import {VenueTile} from './VenueSymbols';
