@@ -27,8 +27,15 @@ export function computeSettlement<Bill extends SettlementBill>(
   payments: readonly Transfer[],
   unnettedIds: readonly string[],
 ): Settlement<Bill> {
-  const splitBills = bills.map(bill => ({...bill, ...computeShares(bill)}));
-  const openBills = splitBills.filter(bill => bill.state !== 'draft');
+  const splits = bills.map(bill => ({bill, ...computeShares(bill)}));
+  const openBills = splits
+    .filter(({bill}) => bill.state !== 'draft')
+    .map(({bill: {payerId, currency}, shares, unclaimedAmount}) => ({
+      payerId,
+      currency,
+      shares,
+      unclaimedAmount,
+    }));
   const transfers = computeTransfers({bills: openBills, payments, unnettedIds});
 
   function getBillState({state, currency}: SettlementBill): BillState {
@@ -53,14 +60,16 @@ export function computeSettlement<Bill extends SettlementBill>(
 
   return {
     transfers,
-    bills: splitBills.map(bill => ({
-      ...bill,
-      state: getBillState(bill),
-      shares: bill.shares.map(({userId, amount}) => ({
-        userId,
-        amount,
-        settled: !isDebtor(userId, bill.currency),
-      })),
-    })),
+    bills: splits.map(({bill, shares, unclaimedAmount}) =>
+      Object.assign({}, bill, {
+        unclaimedAmount,
+        state: getBillState(bill),
+        shares: shares.map(({userId, amount}) => ({
+          userId,
+          amount,
+          settled: !isDebtor(userId, bill.currency),
+        })),
+      }),
+    ),
   };
 }

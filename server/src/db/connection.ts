@@ -18,6 +18,10 @@ export function openDatabase(
   client.pragma('journal_mode = WAL');
   client.pragma('synchronous = FULL');
   client.pragma('secure_delete = ON');
+  // Each queued write has a savepoint, whose journal would otherwise spill to a file.
+  client.pragma('temp_store = MEMORY');
+  // Commits are durable in the log. With 32 MB between checkpoints, a page that changes often is copied once.
+  client.pragma('wal_autocheckpoint = 8000');
   const db = drizzle({client, casing: 'snake_case'});
   migrateDatabase(db, migrationsDirectory);
   return db;

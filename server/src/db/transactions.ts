@@ -6,6 +6,7 @@ import type {
   WriteContext,
 } from '../context';
 import {ApiError} from '../errors';
+import {mergeObjects} from '../objects';
 import {prepareStatement} from './connection';
 import {createRowPlaceholders} from './placeholders';
 import {operations} from './schema/operations';
@@ -40,11 +41,12 @@ export async function runTransaction<Context extends AppContext, Result>(
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const result = await context.commitQueue.enqueueWrite(() =>
-    write({
-      ...context,
-      now: context.clock.now(),
-      afterCommit: effect => effects.push(effect),
-    }),
+    write(
+      mergeObjects<Context, Transaction>(context, {
+        now: context.clock.now(),
+        afterCommit: effect => effects.push(effect),
+      }),
+    ),
   );
   for (const runEffect of effects) {
     try {

@@ -2,6 +2,7 @@ import type {Request} from 'express';
 import type {AppContext, Session, SessionContext} from '../context';
 import {ApiError} from '../errors';
 import {findSessionByToken} from '../modules/auth/sessions';
+import {mergeObjects} from '../objects';
 import {consumeRateLimit} from './rateLimits';
 
 export function requireSession({db}: AppContext, token: unknown): Session {
@@ -23,5 +24,5 @@ export async function authenticateRequest(
   const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
   const session = requireSession(context, token);
   await consumeRateLimit(context.rateLimiters.callsPerUser, session.userId);
-  return {...context, ...session};
+  return mergeObjects(context, session);
 }

@@ -5,6 +5,7 @@ import {convertToApiError} from '../http/errorHandler';
 import {consumeRateLimit} from '../http/rateLimits';
 import {listActiveNightIds} from '../modules/memberships/queries';
 import {connectDevice} from '../modules/notifications/pushService';
+import {mergeObjects} from '../objects';
 import type {ClientEvent} from './defineClientEvent';
 import {getNightRoom, getSessionRoom, getUserRoom} from './realtime';
 
@@ -16,11 +17,6 @@ export function acceptConnections(
 ): void {
   const {socketServer} = context.realtime;
   const eventsByName = new Map(clientEvents.map(event => [event.name, event]));
-
-  // Nothing reads the upgrade request, which Engine.IO would retain for the socket's lifetime.
-  socketServer.engine.on('connection', (connection: {request: unknown}) => {
-    connection.request = null;
-  });
 
   socketServer.use((socket, next) => {
     try {
@@ -69,7 +65,7 @@ async function handleEvent(
 ): Promise<unknown> {
   try {
     await consumeRateLimit(context.rateLimiters.callsPerUser, session.userId);
-    return await event.respond({...context, ...session}, payload);
+    return await event.respond(mergeObjects(context, session), payload);
   } catch (error) {
     const apiError = convertToApiError(error, context.logger);
     return {...apiError.toBody(), status: apiError.status};

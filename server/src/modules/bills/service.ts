@@ -67,7 +67,7 @@ export function requireEditableBill(
 export function createBill(
   context: WriteContext,
   nightId: string,
-  {items, ...fields}: NewBill,
+  {items, participantIds, treatingMemberId, ...fields}: NewBill,
 ): Created {
   const {db, userId, now} = context;
   const {id} = fields;
@@ -84,18 +84,18 @@ export function createBill(
     countBills(db, nightId),
     LIMITS.billsPerNight,
   );
-  requireRole(context, {'treating member': fields.treatingMemberId ?? userId});
+  requireRole(context, {'treating member': treatingMemberId ?? userId});
 
   const bill: BillRow = {
-    ...fields,
     nightId,
     authorId: userId,
     participantIds:
-      fields.participantIds ??
+      participantIds ??
       (fields.state === 'open' ? listGoingIds(db, nightId) : []),
     treatingMemberId: fields.mode === 'treat' ? userId : null,
     receiptPhotoId: null,
     createdAt: now,
+    ...fields,
   };
   validateBill(db, bill, items);
   insertBill(db, bill);
@@ -195,9 +195,9 @@ export function saveItems(
   billId: string,
   items: BillItemInput[],
 ): void {
-  for (const [position, item] of items.entries()) {
-    if (!upsertItem(db, {...item, billId, position})) {
-      throw createDuplicateIdError(item.id);
+  for (const [position, {id, name, price, qty}] of items.entries()) {
+    if (!upsertItem(db, {id, billId, position, name, price, qty})) {
+      throw createDuplicateIdError(id);
     }
   }
 }
@@ -216,7 +216,7 @@ function validateBill(db: Db, bill: BillRow, items: BillItemInput[]): void {
     listParticipantIds(db, nightId),
   );
   const violation =
-    bill.state === 'open' ? findBillViolation({...bill, items}) : null;
+    bill.state === 'open' ? findBillViolation({items, ...bill}) : null;
   if (violation !== null) {
     throw new ApiError('invalid_request', violation.message, violation.field);
   }

@@ -107,11 +107,11 @@ export function serializeMessage(
     ([emoji, rows]) => [emoji, rows.map(row => row.userId)] as const,
   );
   return {
-    ...fields,
     photoUrl: getPhotoUrl(photoId),
     sentAt: formatInstant(sentAt),
     isDeleted: deletedAt !== null,
     reactions: Object.fromEntries(reactionEntries),
+    ...fields,
   };
 }
 

@@ -56,12 +56,12 @@ export function postMessage(
   const {id, nightId} = fields;
   const revision = incrementRevision(db, nightId);
   const row: MessageRow = {
-    ...EMPTY_CONTENT,
     senderId: userId,
     sentAt: now,
     deletedAt: null,
     sequence: revision,
     revision,
+    ...EMPTY_CONTENT,
     ...fields,
   };
   if (!insertMessage(db, row)) {
@@ -97,7 +97,7 @@ export function sendTextMessage(
   message: NewMessage,
 ): Created {
   requireMember(context, message.nightId);
-  const result = postMessage(context, {...message, kind: 'text'});
+  const result = postMessage(context, {kind: 'text', ...message});
   notifyMembers(context, message.nightId, {
     kind: 'message',
     messageId: message.id,

@@ -2,6 +2,7 @@ import {isParty} from '@nightjar/domain';
 import type {UserContext} from '../../context';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {slicePage, type Cursor} from '../../http/cursors';
+import {mergeObjects} from '../../objects';
 import {isBillVisible} from '../bills/service';
 import {listInviteeIds} from '../invites/queries';
 import {requireMember} from '../memberships/authorization';
@@ -36,8 +37,7 @@ export function getNightSnapshot(context: UserContext, nightId: string): Night {
     night,
     members,
   );
-  return {
-    ...buildSummary(context, night, membership, members),
+  return mergeObjects(buildSummary(context, night, membership, members), {
     transfers,
     guests,
     payments,
@@ -47,7 +47,7 @@ export function getNightSnapshot(context: UserContext, nightId: string): Night {
       .map(serializeFormerMember),
     invitedUserIds: listInviteeIds(db, nightId, clock.now()),
     rounds: listRounds(db, nightId),
-  };
+  });
 }
 
 export function listNights(context: UserContext, cursor?: Cursor): NightPage {
@@ -90,8 +90,7 @@ function buildSummary(
   members: MemberRow[],
 ): Omit<NightSummary, 'transfers'> {
   const blockedIds = listBlockedPairIds(db, userId);
-  return {
-    ...serializeNightFields(night, clock.now()),
+  return mergeObjects(serializeNightFields(night, clock.now()), {
     members: members
       .filter(isActive)
       .map(member =>
@@ -99,7 +98,7 @@ function buildSummary(
       ),
     stops: listStops(db, night.id, userId),
     unreadCount: countUnreadMessages(db, membership, blockedIds),
-  };
+  });
 }
 
 /** Holds the caller's own transfers and payments, and the other parties as `formerMembers`. */

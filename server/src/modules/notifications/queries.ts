@@ -1,22 +1,21 @@
 import {DAY_MS} from '@nightjar/domain';
 import {and, eq, gt, inArray, like, lte, sql} from 'drizzle-orm';
 import {prepareStatement, type Db} from '../../db/connection';
-import {createRowPlaceholders} from '../../db/placeholders';
 import {sessions} from '../../db/schema/auth';
-import {memberships} from '../../db/schema/nights';
+import {memberships, nights, type NightRow} from '../../db/schema/nights';
 import {
   notifications,
   type NotificationRow,
 } from '../../db/schema/notifications';
 import {users, type UserRow} from '../../db/schema/users';
+import {requireFound} from '../../errors';
 
 export const NOTIFICATION_LIFETIME_MS = DAY_MS;
 
-export type Recipient = Pick<UserRow, 'id' | 'displayName' | 'mutedTopics'>;
+export type Recipient = Pick<UserRow, 'id' | 'mutedTopics'>;
 
 const recipientColumns = {
   id: users.id,
-  displayName: users.displayName,
   mutedTopics: users.mutedTopics,
 };
 
@@ -40,10 +39,36 @@ const selectNightRecipients = prepareStatement(db =>
     ),
 );
 
+const selectPayloadFields = prepareStatement(db =>
+  db
+    .select({
+      title: nights.title,
+      city: nights.city,
+      displayName: users.displayName,
+    })
+    .from(nights)
+    .innerJoin(users, eq(users.id, sql.placeholder('actorId')))
+    .where(eq(nights.id, sql.placeholder('nightId'))),
+);
+
 const upsertStatement = prepareStatement(db =>
   db
     .insert(notifications)
-    .values(createRowPlaceholders(notifications))
+    .select(
+      db
+        .select({
+          userId: sql`value`.as('user_id'),
+          collapseKey: sql`${sql.placeholder('collapseKey')}`.as(
+            'collapse_key',
+          ),
+          actorId: sql`${sql.placeholder('actorId')}`.as('actor_id'),
+          payload: sql`${sql.placeholder('payload')}`.as('payload'),
+          createdAt: sql`${sql.placeholder('createdAt')}`.as('created_at'),
+        })
+        .from(sql`json_each(${sql.placeholder('userIds')})`)
+        // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+        .where(sql`true`),
+    )
     .onConflictDoUpdate({
       target: [notifications.userId, notifications.collapseKey],
       set: {
@@ -82,14 +107,24 @@ export function listNightRecipients(db: Db, nightId: string): Recipient[] {
   return selectNightRecipients(db).all({nightId});
 }
 
+export function getPayloadFields(
+  db: Db,
+  nightId: string,
+  actorId: string,
+): Pick<NightRow, 'title' | 'city'> & Pick<UserRow, 'displayName'> {
+  return requireFound(
+    selectPayloadFields(db).get({nightId, actorId}),
+    'nightId',
+    nightId,
+  );
+}
+
 export function upsertNotifications(
   db: Db,
   userIds: string[],
   notification: Omit<NotificationRow, 'userId'>,
 ): void {
-  for (const userId of userIds) {
-    upsertStatement(db).run({userId, ...notification});
-  }
+  upsertStatement(db).run({userIds: JSON.stringify(userIds), ...notification});
 }
 
 export function listNotifications(

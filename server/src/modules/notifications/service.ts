@@ -1,8 +1,12 @@
 import type {NotificationTopic} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import {listBlockedPairIds} from '../memberships/blocks';
-import {getNight} from '../memberships/queries';
-import {findRecipient, listNightRecipients, type Recipient} from './queries';
+import {
+  findRecipient,
+  getPayloadFields,
+  listNightRecipients,
+  type Recipient,
+} from './queries';
 import type {NotificationDetail, PushPayload} from './schemas';
 
 const TOPICS: Record<NotificationDetail['kind'], NotificationTopic> = {
@@ -75,10 +79,10 @@ function buildPayload(
   nightId: string,
   detail: NotificationDetail,
 ): PushPayload {
-  const {id, title, city} = getNight(db, nightId);
+  const {title, city, displayName} = getPayloadFields(db, nightId, userId);
   return {
-    night: {id, title, city},
-    actor: {userId, displayName: findRecipient(db, userId)?.displayName ?? ''},
+    night: {id: nightId, title, city},
+    actor: {userId, displayName},
     detail,
   };
 }

@@ -139,10 +139,9 @@ function loadBills(
     listNightClaims(db, nightId),
     claim => claim.itemId,
   );
-  return listBills(db, nightId).map(({receiptPhotoId, ...bill}) => ({
-    ...bill,
+  return listBills(db, nightId).map(({receiptPhotoId, createdAt, ...bill}) => ({
     receiptPhotoUrl: getPhotoUrl(receiptPhotoId),
-    createdAt: formatInstant(bill.createdAt),
+    createdAt: formatInstant(createdAt),
     items: (itemsByBillId.get(bill.id) ?? []).map(({id, name, price, qty}) => ({
       id,
       name,
@@ -152,5 +151,6 @@ function loadBills(
         .map(claim => claim.participantId)
         .sort(),
     })),
+    ...bill,
   }));
 }
