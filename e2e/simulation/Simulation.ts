@@ -86,8 +86,9 @@ export class Simulation {
     const maxStepCount = 100 * operationCount;
     clients.forEach(client => (client.network.isLossy = true));
     for (let stepIndex = 0; stepIndex < maxStepCount; stepIndex++) {
-      await this.runStep(this.random.drawElement(clients));
+      // The previous operation reaches storage here, before a step can kill its app.
       await delay(STEP_INTERVAL_MS);
+      await this.runStep(this.random.drawElement(clients));
       if (this.writeLog.countOperations() === targetCount) {
         return;
       }
