@@ -102,6 +102,7 @@ export function buildBill(overrides = {}) {
     ],
     participantIds: ['ada', 'ben'],
     treatingMemberId: null,
+    modeBeforeTreat: null,
     receiptPhotoUrl: null,
     createdAt: '2027-01-28T17:00:00.000Z',
     ...overrides,

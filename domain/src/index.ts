@@ -1,4 +1,5 @@
 export * from './age';
+export * from './bills';
 export * from './billValidation';
 export * from './catalogue';
 export * from './cities';

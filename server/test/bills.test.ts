@@ -84,6 +84,24 @@ it('makes a treating member owe the payer the total', async () => {
   ]);
 });
 
+it('returns to the equal split of an itemised bill when a treat is cancelled', async () => {
+  const {ada, ben, billId, nightPath} = await startWithItemisedBill();
+  await ada.patch(`/bills/${billId}`, {mode: 'equal'}).expect(200);
+  await ben.put(`/bills/${billId}/treat`).expect(200);
+
+  await ben.delete(`/bills/${billId}/treat`).expect(200);
+
+  expect((await ada.getJson(nightPath)).bills[0].mode).toBe('equal');
+});
+
+it('lets the host delete the bill of a removed member', async () => {
+  const {ada, ben, nightId, nightPath} = await startWithCrew();
+  const billId = await createBill(ben, nightId);
+  await ada.delete(`${nightPath}/members/${ben.id}`).expect(200);
+
+  await ada.delete(`/bills/${billId}`).expect(200);
+});
+
 it('hides a draft from other members', async () => {
   const {ada, ben, nightId, nightPath} = await startWithCrew();
 

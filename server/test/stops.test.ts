@@ -50,3 +50,14 @@ it('changes nothing that another member sees when a drink count is overridden', 
   expect(await ada.getJson(nightPath)).toEqual(expectedNight);
   expect(socket.events).toEqual([]);
 });
+
+it('moves the stops of a rescheduled night', async () => {
+  const {ada, nightId, nightPath} = await startWithCrew();
+  await createStop(ada, nightId, {at: '2027-01-28T22:30:00Z'});
+
+  await ada.patch(nightPath, {startsAt: '2027-01-29T20:00:00Z'}).expect(200);
+
+  expect((await ada.getJson(nightPath)).stops[0].at).toBe(
+    '2027-01-29T22:30:00.000Z',
+  );
+});

@@ -10,6 +10,7 @@ import {mergeObjects} from '../objects';
 import {prepareStatement} from './connection';
 import {createRowPlaceholders} from './placeholders';
 import {operations} from './schema/operations';
+import {users} from './schema/users';
 
 export interface OperationKey {
   /** The client's uuid. A write without one is applied every time. */
@@ -30,6 +31,12 @@ const selectOperation = prepareStatement(db =>
     ),
 );
 
+const selectDeletedAt = prepareStatement(db =>
+  db
+    .select({deletedAt: users.deletedAt})
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
 const insertOperation = prepareStatement(db =>
   db.insert(operations).values(createRowPlaceholders(operations)),
 );
@@ -64,11 +71,15 @@ export function runIdempotentTransaction<Result>(
   {id, name}: OperationKey,
   write: (context: WriteContext) => Result,
 ): Promise<Result> {
-  if (id === undefined) {
-    return runTransaction(context, write);
-  }
   return runTransaction(context, writeContext => {
     const {db, userId} = writeContext;
+    // The account can be deleted between authentication and this transaction.
+    if (selectDeletedAt(db).get({userId})?.deletedAt !== null) {
+      throw new ApiError('unauthorized', `userId (${userId}) was deleted`);
+    }
+    if (id === undefined) {
+      return write(writeContext);
+    }
     const recordedOperation = selectOperation(db).get({userId, id});
     if (recordedOperation === undefined) {
       const result = write(writeContext);

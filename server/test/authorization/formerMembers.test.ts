@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@nightjar/domain';
 import {expect, it} from 'vitest';
 import {runIdempotentTransaction} from '../../src/db/transactions';
+import {createBill, joinNight, startWithCrew} from '../support/nights';
 import {createStop} from '../support/stops';
 import {buildPayment, startScenario} from './scenario';
 
@@ -36,4 +37,30 @@ it('refuses a write that was authenticated before the account was deleted', asyn
   await expect(
     runIdempotentTransaction(context, {name: 'patch /me'}, () => ({})),
   ).rejects.toMatchObject({code: 'unauthorized'});
+});
+
+it.each(['/me/former-nights', '/me/export'])(
+  'keeps a later title out of %s',
+  async path => {
+    const {ada, ben, nightId, nightPath} = await startWithCrew();
+    await createBill(ada, nightId);
+    await ada.delete(`${nightPath}/members/${ben.id}`).expect(200);
+
+    await ada.patch(nightPath, {title: 'Moved to the Crown'}).expect(200);
+
+    const titles = JSON.stringify(await ben.getJson(path)).match(
+      /Payday|Crown/g,
+    );
+    expect(new Set(titles)).toEqual(new Set(['Payday']));
+  },
+);
+
+it('keeps later members out of the crew of someone who left', async () => {
+  const {server, ada, ben, nightId, nightPath} = await startWithCrew();
+  await ben.delete(`${nightPath}/members/${ben.id}`).expect(200);
+
+  await joinNight(ada, nightId, await server.createUser('Dev'));
+
+  const {people} = await ben.getJson('/me/crew');
+  expect(people.map(person => person.displayName)).toEqual(['Ada', 'Cleo']);
 });

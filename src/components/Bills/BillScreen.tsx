@@ -74,7 +74,7 @@ function BillDetail({
           night.pendingIds.has(billId) && t('sync.pending'),
         )}
         trailing={
-          canEditBill(bill, userId) && (
+          canEditBill(night, bill, userId) && (
             <IconButton
               icon="pen"
               label={t('billEditor.editTitle')}

@@ -98,7 +98,7 @@ function UnclaimedRow({night, bill}: {night: Night; bill: Bill}): ReactNode {
   const {outbox, userId} = useSession();
   const {formatMoney} = useMoneyFormat();
   const canSplit =
-    canEditBill(bill, userId) || canClaimForOthers(night, bill, userId);
+    canEditBill(night, bill, userId) || canClaimForOthers(night, bill, userId);
 
   function splitUnclaimed(): void {
     outbox.enqueue('splitUnclaimed', {

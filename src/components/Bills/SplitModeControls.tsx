@@ -28,7 +28,7 @@ export function SplitModeControls({
   const {outbox, userId} = useSession();
   const {getSubject} = useParticipants(night);
   const billKey = {nightId: night.id, billId: bill.id};
-  const canEdit = canEditBill(bill, userId);
+  const canEdit = canEditBill(night, bill, userId);
 
   if (bill.mode === 'treat') {
     const treatingMemberId = bill.treatingMemberId ?? bill.payerId;

@@ -1,3 +1,4 @@
+import {getBillEditorIds} from '@nightjar/domain';
 import type {TFunction} from 'i18next';
 import type {Participant, Participants} from '../../hooks/useParticipants';
 import type {Bill, Night} from '../../services/api/generated';
@@ -12,8 +13,10 @@ export function getShareAmount(bill: Bill, userId: string): number {
   return bill.shares.find(share => share.userId === userId)?.amount ?? 0;
 }
 
-export function canEditBill(bill: Bill, userId: string): boolean {
-  return userId === bill.authorId || userId === bill.payerId;
+export function canEditBill(night: Night, bill: Bill, userId: string): boolean {
+  return Object.values(
+    getBillEditorIds(bill, night.hostId, getUserIds(night.members)),
+  ).includes(userId);
 }
 
 export function canClaimForOthers(

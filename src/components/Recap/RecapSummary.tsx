@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {getNightTitle, joinDetails} from '../../i18n/labels';
 import type {Night} from '../../services/api/generated';
@@ -70,11 +71,10 @@ export function RecapFigure({
 
 function StopRoute({night}: {night: Night}): ReactNode {
   const {formatTime} = useTimeFormat(night.city);
+  const maxColumnCount = useHasLargeText() ? 2 : MAX_ROUTE_COLUMNS;
   const fill = {backgroundColor: getPalette(night.id).accent};
   return (
-    <Grid
-      columnCount={Math.min(night.stops.length, MAX_ROUTE_COLUMNS)}
-      gap="none">
+    <Grid columnCount={Math.min(night.stops.length, maxColumnCount)} gap="none">
       {night.stops.map(stop => (
         <Column key={stop.id} accessible>
           <Row style={styles.track}>

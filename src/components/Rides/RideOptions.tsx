@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {joinDetails} from '../../i18n/labels';
 import {spacing} from '../../theme/tokens';
 import {
@@ -13,10 +14,10 @@ import {
 import type {Destination} from '../../utils/travelLinks';
 import {
   Card,
+  Grid,
   Icon,
   ListCard,
   ListRow,
-  Row,
   Section,
   Text,
   Touchable,
@@ -40,9 +41,10 @@ export function RideOptions({
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
   const openDirections = useDirections();
+  const hasLargeText = useHasLargeText();
   return (
     <Section title={t('rides.apps')}>
-      <Row gap="sm" align="stretch">
+      <Grid columnCount={hasLargeText ? 2 : providers.length}>
         {providers.map(provider => (
           <ProviderTile
             key={provider.name}
@@ -50,7 +52,7 @@ export function RideOptions({
             destination={destination}
           />
         ))}
-      </Row>
+      </Grid>
       <ListCard>
         <ListRow
           icon="taxi"
@@ -120,6 +122,6 @@ function ProviderTile({
 }
 
 const styles = StyleSheet.create({
-  tile: {flex: 1},
+  tile: {flexGrow: 1},
   card: {flexGrow: 1, paddingVertical: spacing.md},
 });

@@ -1,12 +1,14 @@
 import {CURRENCY_EXPONENTS, type Currency} from '@nightjar/domain';
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import {sizes, spacing} from '../../theme/tokens';
 import {CURRENCY_SYMBOLS} from '../../utils/formatMoney';
 import {FormField, type FormFieldProps} from './FormField';
 import {Text} from './Text';
+
+const MAX_WIDTH_SCALE = 1.6;
 
 export function AmountField<Values extends FieldValues>({
   currency,
@@ -15,6 +17,10 @@ export function AmountField<Values extends FieldValues>({
   ...props
 }: FormFieldProps<Values> & {currency: Currency}): ReactNode {
   const {formatAmountInput} = useMoneyFormat();
+  const {fontScale} = useWindowDimensions();
+  const width =
+    (variant === 'strong' ? 104 : 148) *
+    Math.min(Math.max(fontScale, 1), MAX_WIDTH_SCALE);
   return (
     <FormField
       variant={variant}
@@ -30,7 +36,8 @@ export function AmountField<Values extends FieldValues>({
       style={styles.input}
       boxStyle={[
         styles.box,
-        variant === 'strong' ? styles.narrow : styles.wide,
+        {width},
+        variant !== 'strong' && styles.tall,
         boxStyle,
       ]}
       {...props}
@@ -41,6 +48,5 @@ export function AmountField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   input: {textAlign: 'right', fontVariant: ['tabular-nums']},
   box: {minHeight: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: 10},
-  narrow: {width: 104},
-  wide: {width: 148, minHeight: sizes.control},
+  tall: {minHeight: sizes.control},
 });

@@ -102,6 +102,7 @@ export function IconButton({
       style={[
         styles.iconButton,
         {backgroundColor: colors[background]},
+        tone === 'neutral' && styles.bordered,
         isDisabled && styles.disabled,
       ]}>
       <Icon name={icon} size={18} color={foreground} />

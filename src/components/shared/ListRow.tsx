@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import type {Tone} from '../../theme/colors';
 import {sizes, spacing} from '../../theme/tokens';
 import {Icon, IconTile} from './Icon';
@@ -34,17 +35,23 @@ export function ListRow({
   onPress,
   isSelected,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const isChoice = isSelected !== undefined;
   const hasChevron =
     onPress !== undefined && trailing === undefined && !isChoice;
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" justify="flex-end" wrap={hasLargeText} style={styles.row}>
       {icon ? (
         <IconTile name={icon} tone={tone} size={subtitle ? 40 : 34} />
       ) : (
         leading
       )}
-      <Column grow style={subtitle ? styles.twoLines : null}>
+      <Column
+        grow
+        style={[
+          subtitle ? styles.twoLines : null,
+          hasLargeText && styles.largeText,
+        ]}>
         <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -55,7 +62,10 @@ export function ListRow({
         ) : null}
       </Column>
       {value ? (
-        <Text color="muted" numberOfLines={1} style={styles.value}>
+        <Text
+          color="muted"
+          numberOfLines={1}
+          style={!hasLargeText && styles.value}>
           {value}
         </Text>
       ) : null}
@@ -84,5 +94,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   twoLines: {marginVertical: spacing.xs},
+  largeText: {minWidth: '55%'},
   value: {maxWidth: '40%'},
 });

@@ -33,6 +33,7 @@ export const bills = sqliteTable(
     tip: integer().notNull(),
     participantIds: text({mode: 'json'}).$type<string[]>().notNull(),
     treatingMemberId: text(),
+    modeBeforeTreat: text({enum: BILL_MODES}),
     receiptPhotoId: text(),
     createdAt: integer().notNull(),
   },

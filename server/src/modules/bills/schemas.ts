@@ -117,6 +117,7 @@ export const billSchema = z
     items: z.array(itemSchema),
     participantIds: z.array(z.string()),
     treatingMemberId: z.string().nullable(),
+    modeBeforeTreat: z.enum(BILL_MODES).nullable(),
     receiptPhotoUrl: z.string().nullable(),
     shares: z.array(shareSchema),
     unclaimedAmount: z.int(),

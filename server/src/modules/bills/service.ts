@@ -1,4 +1,9 @@
-import {findBillViolation, LIMITS} from '@nightjar/domain';
+import {
+  findBillViolation,
+  getBillEditorIds,
+  getSplitMode,
+  LIMITS,
+} from '@nightjar/domain';
 import type {UserContext, WriteContext} from '../../context';
 import type {Db} from '../../db/connection';
 import type {BillRow} from '../../db/schema/bills';
@@ -15,7 +20,12 @@ import {
   requireMemberIds,
   requireRole,
 } from '../memberships/authorization';
-import {getNight, listGoingMemberships} from '../memberships/queries';
+import {
+  getNight,
+  isActive,
+  listGoingMemberships,
+  listNightMemberships,
+} from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
 import {notifyMembers} from '../notifications/service';
 import {deletePhoto, insertPhoto} from '../photos/storage';
@@ -60,7 +70,11 @@ export function requireEditableBill(
   billId: string,
 ): BillRow {
   const bill = requireVisibleBill(context, billId);
-  requireRole(context, {author: bill.authorId, payer: bill.payerId});
+  const {hostId} = getNight(context.db, bill.nightId);
+  const memberIds = listNightMemberships(context.db, bill.nightId)
+    .filter(isActive)
+    .map(membership => membership.userId);
+  requireRole(context, getBillEditorIds(bill, hostId, memberIds));
   return bill;
 }
 
@@ -93,6 +107,7 @@ export function createBill(
       participantIds ??
       (fields.state === 'open' ? listGoingIds(db, nightId) : []),
     treatingMemberId: fields.mode === 'treat' ? userId : null,
+    modeBeforeTreat: null,
     receiptPhotoId: null,
     createdAt: now,
     ...fields,
@@ -167,12 +182,15 @@ export function startTreat(context: WriteContext, billId: string): Revision {
   const bill = requireVisibleBill(context, billId);
   updateBill(context.db, billId, {
     mode: 'treat',
+    modeBeforeTreat: getSplitMode({
+      ...bill,
+      items: listBillItems(context.db, billId),
+    }),
     treatingMemberId: context.userId,
   });
   return publishNightUpdate(context, bill.nightId);
 }
 
-/** Returns to the split by item, or to the equal split when the bill has no items. */
 export function cancelTreat(context: WriteContext, billId: string): Revision {
   const {db} = context;
   const bill = requireVisibleBill(context, billId);
@@ -183,7 +201,7 @@ export function cancelTreat(context: WriteContext, billId: string): Revision {
   });
   if (bill.mode === 'treat') {
     const items = listBillItems(db, billId);
-    const mode = items.length > 0 ? 'itemised' : 'equal';
+    const mode = getSplitMode({...bill, items});
     validateBill(db, {...bill, mode}, items);
     updateBill(db, billId, {mode, treatingMemberId: null});
   }

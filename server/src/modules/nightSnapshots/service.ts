@@ -5,7 +5,7 @@ import {slicePage, type Cursor} from '../../http/cursors';
 import {mergeObjects} from '../../objects';
 import {isBillVisible} from '../bills/service';
 import {listInviteeIds} from '../invites/queries';
-import {requireMember} from '../memberships/authorization';
+import {getVisibleNight, requireMember} from '../memberships/authorization';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {
   getNight,
@@ -76,8 +76,11 @@ export function listNights(context: UserContext, cursor?: Cursor): NightPage {
 export function listFormerNights(context: UserContext): Night[] {
   return listUserMemberships(context.db, context.userId)
     .filter(membership => !isActive(membership))
-    .map(({nightId}) =>
-      buildFormerMemberSnapshot(context, getNight(context.db, nightId)),
+    .map(membership =>
+      buildFormerMemberSnapshot(
+        context,
+        getVisibleNight(getNight(context.db, membership.nightId), membership),
+      ),
     )
     .filter(night => night.transfers.length > 0 || night.payments.length > 0);
 }

@@ -1,6 +1,7 @@
 import type {NotificationTopic} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import {listBlockedPairIds} from '../memberships/blocks';
+import {findMembership} from '../memberships/queries';
 import {
   findRecipient,
   getPayloadFields,
@@ -44,11 +45,14 @@ export function notifyUser(
 ): void {
   const recipient = findRecipient(context.db, userId);
   if (recipient !== undefined) {
-    notifyRecipients(
-      context,
-      [recipient],
-      buildPayload(context, nightId, detail),
-    );
+    const payload = buildPayload(context, nightId, detail);
+    const {title} =
+      findMembership(context.db, {nightId, userId})?.nightAtDeparture ??
+      payload.night;
+    notifyRecipients(context, [recipient], {
+      ...payload,
+      night: {...payload.night, title},
+    });
   }
 }
 

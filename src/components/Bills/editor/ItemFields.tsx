@@ -3,6 +3,7 @@ import {memo, type ReactNode} from 'react';
 import {useFieldArray, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {createThemedStyles} from '../../../context/ThemeContext';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {validateAmount, validateName} from '../../../i18n/validation';
 import {sizes, spacing} from '../../../theme/tokens';
 import {isBlankItem} from '../../../utils/billForm';
@@ -82,11 +83,12 @@ const ItemRow = memo(
     const {control, currency, setFocus} = useBillForm();
     const errors = useFormState({control, name: `items.${index}`}).errors
       .items?.[index];
+    const hasLargeText = useHasLargeText();
     const position = {number: index + 1};
 
     return (
       <Column>
-        <Row>
+        <Row justify="flex-end" wrap={hasLargeText}>
           <Touchable
             aria-label={t('billEditor.removeItem', position)}
             style={styles.removeButton}
@@ -112,7 +114,7 @@ const ItemRow = memo(
           <Text color="muted" isNumeric>
             ×
           </Text>
-          <Column grow>
+          <Column grow style={hasLargeText && styles.largeName}>
             <FormField
               control={control}
               name={`items.${index}.name`}
@@ -167,6 +169,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.transparent,
     backgroundColor: colors.transparent,
   },
+  largeName: {minWidth: '60%'},
   quantityBox: {width: 34, paddingHorizontal: 0},
   quantityInput: {textAlign: 'center', color: colors.muted},
 }));

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../../../context/ServicesContext';
 import {useSession} from '../../../context/SessionContext';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useMoneyFormat} from '../../../hooks/useMoneyFormat';
 import type {Night} from '../../../services/api/generated';
 import type {PickedPhoto} from '../../../services/device/photos';
@@ -63,6 +64,7 @@ export function ScanReview({
           : formatAmountInput(receipt.total, values.currency),
     };
   });
+  const hasLargeText = useHasLargeText();
   const form = useForm({defaultValues});
   const saveBill = useSaveBill(form, {
     nightId: night.id,
@@ -82,7 +84,7 @@ export function ScanReview({
         <Header isForm title={t('scan.title')} />
         <ScrollBody>
           <Column hasGutter gap="md">
-            <Row gap="md">
+            <Row gap="md" wrap={hasLargeText}>
               <Touchable
                 aria-label={t('scan.viewPhoto')}
                 onPress={() =>
@@ -90,7 +92,7 @@ export function ScanReview({
                 }>
                 <Photo url={photo.uri} style={styles.thumbnail} />
               </Touchable>
-              <Column grow>
+              <Column grow style={hasLargeText && styles.largeText}>
                 <Text variant="headline">
                   {t('scan.itemCount', {count: receipt.items.length})}
                 </Text>
@@ -121,5 +123,6 @@ export function ScanReview({
 }
 
 const styles = StyleSheet.create({
+  largeText: {minWidth: '60%'},
   thumbnail: {width: 56, height: 56, borderRadius: radii.md},
 });

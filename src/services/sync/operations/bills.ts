@@ -1,3 +1,4 @@
+import {getSplitMode} from '@nightjar/domain';
 import {
   insertIfAbsent,
   removeById,
@@ -67,6 +68,7 @@ export const billOperations: OperationDefinitions<BillPayloads> = {
         authorId: userId,
         items: attachClaims(bill.items, []),
         treatingMemberId: bill.mode === 'treat' ? userId : null,
+        modeBeforeTreat: null,
         receiptPhotoUrl: null,
         shares: [],
         unclaimedAmount: 0,
@@ -117,9 +119,13 @@ export const billOperations: OperationDefinitions<BillPayloads> = {
       ),
     applyToNight: (night, {billId, isTreating}, {userId}) =>
       updateBill(night, billId, bill => {
-        const splitMode = bill.items.length > 0 ? 'itemised' : 'equal';
+        const splitMode = getSplitMode(bill);
         return isTreating
-          ? {mode: 'treat', treatingMemberId: userId}
+          ? {
+              mode: 'treat',
+              modeBeforeTreat: splitMode,
+              treatingMemberId: userId,
+            }
           : {mode: splitMode, treatingMemberId: null};
       }),
     getChangedIds: ({billId}) => [billId],

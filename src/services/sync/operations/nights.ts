@@ -1,4 +1,5 @@
 import type {Rsvp} from '@nightjar/domain';
+import {getRescheduledStopTime} from '@nightjar/domain';
 import {ignoreFailure} from '../../api/ApiError';
 import type {
   Member,
@@ -55,7 +56,16 @@ export const nightOperations: OperationDefinitions<NightPayloads> = {
         path: {nightId},
         body: {...changes, tappedAt},
       }),
-    applyToNight: (night, {changes}) => ({...night, ...changes}),
+    applyToNight(night, {changes}) {
+      const shiftMs =
+        Date.parse(changes.startsAt ?? night.startsAt) -
+        Date.parse(night.startsAt);
+      const stops = night.stops.map(stop => ({
+        ...stop,
+        at: new Date(getRescheduledStopTime(stop, shiftMs)).toISOString(),
+      }));
+      return {...night, ...changes, stops};
+    },
     getChangedIds: ({nightId}) => [nightId],
   },
   startNight: {

@@ -1,0 +1,1 @@
+ALTER TABLE `bills` ADD `mode_before_treat` text;
