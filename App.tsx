@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -14,22 +13,20 @@ import type {Services} from './src/services/Services';
 
 export default function App({services}: {services: Services}): ReactNode {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <PreferencesProvider>
-            <ThemeProvider>
-              <ErrorBoundary>
-                <ToastProvider>
-                  <SessionProvider>
-                    <RootNavigator />
-                  </SessionProvider>
-                </ToastProvider>
-              </ErrorBoundary>
-            </ThemeProvider>
-          </PreferencesProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesContext value={services}>
+        <PreferencesProvider>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <ToastProvider>
+                <SessionProvider>
+                  <RootNavigator />
+                </SessionProvider>
+              </ToastProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </PreferencesProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 }

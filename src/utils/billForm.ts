@@ -5,7 +5,6 @@ import {
   sumAmounts,
   type Currency,
 } from '@nightjar/domain';
-import type {Guest} from '../services/api/generated';
 
 /** A row as a receipt prints it: `rowTotal` covers the whole quantity. */
 export interface ItemFormValues {
@@ -21,7 +20,7 @@ export interface BillFormValues {
   payerId: string;
   currency: Currency;
   participantIds: string[];
-  guestDraft: Guest | null;
+  guestDraft: {id: string; displayName: string} | null;
   items: ItemFormValues[];
   /** The amount before tip, on a bill without items. */
   amount: string;

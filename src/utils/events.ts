@@ -1,11 +1,13 @@
-import type {CityEvent} from '../services/api/generated';
 import {
   convertFromWallClock,
   convertToWallClock,
   type TimeZoneRules,
 } from './cityTime';
 
-type EventTimes = Pick<CityEvent, 'startsAt' | 'endsAt'>;
+interface EventTimes {
+  startsAt: string;
+  endsAt: string | null;
+}
 
 const ALL_DAY_START_HOUR = 18;
 

@@ -12,6 +12,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import {PHOTO_DIRECTORY_NAME} from '../modules/photos/storage';
 import {DATABASE_FILE_NAME, type Db} from './connection';
 import {sessions} from './schema/auth';
 import {nights} from './schema/nights';
@@ -24,7 +25,6 @@ export interface CopyReport {
   missingFileNames: string[];
 }
 
-const PHOTO_DIRECTORY_NAME = 'photos';
 const MAX_SNAPSHOT_ATTEMPTS = 20;
 
 /** Safe while the server runs. */

@@ -38,7 +38,6 @@ import {faDivide} from '@fortawesome/free-solid-svg-icons/faDivide';
 import {faDownload} from '@fortawesome/free-solid-svg-icons/faDownload';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
-import {faFaceSmile} from '@fortawesome/free-solid-svg-icons/faFaceSmile';
 import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faFlagCheckered} from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
@@ -128,7 +127,6 @@ export const ICONS = {
   download: faDownload,
   ellipsis: faEllipsis,
   envelope: faEnvelope,
-  faceSmile: faFaceSmile,
   fileLines: faFileLines,
   flag: faFlag,
   flagCheckered: faFlagCheckered,

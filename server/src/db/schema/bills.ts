@@ -96,5 +96,4 @@ export const payments = sqliteTable(
 
 export type BillRow = typeof bills.$inferSelect;
 export type BillItemRow = typeof billItems.$inferSelect;
-export type GuestRow = typeof guests.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;

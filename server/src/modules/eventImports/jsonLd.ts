@@ -71,17 +71,17 @@ function readEvent(
   resolveNodes: NodeResolver,
 ): Omit<SourceRecord, 'label'> {
   const locations = resolveNodes(event.location);
-  const place = locations.find(
+  const venueNode = locations.find(
     node => !listTypes(node).includes('VirtualLocation'),
   );
-  const [geo = place] = resolveNodes(place?.geo);
-  const [address] = resolveNodes(place?.address);
+  const [geo = venueNode] = resolveNodes(venueNode?.geo);
+  const [address] = resolveNodes(venueNode?.address);
   const offer = readLowestOffer(resolveNodes(event.offers));
   const status = readText(event.eventStatus)
     .match(/Cancelled|Postponed|Online/)?.[0]
     .toLowerCase();
   const exclusion =
-    locations.length > 0 && place === undefined ? 'online' : status;
+    locations.length > 0 && venueNode === undefined ? 'online' : status;
   return {
     publisherId: readText(event['@id']).replace(/^(#|_:).*/, ''),
     rejectionReason: exclusion && `The listing marks it as ${exclusion}.`,
@@ -91,13 +91,13 @@ function readEvent(
       category: listTypes(event).join(),
       startDate: readText(event.startDate),
       endDate: readText(event.endDate),
-      venueName: readText(place ? place.name : event.location),
+      venueName: readText(venueNode ? venueNode.name : event.location),
       address: address
         ? [address.streetAddress, address.postalCode, address.addressLocality]
             .map(readText)
             .filter(Boolean)
             .join(', ')
-        : readText(place?.address),
+        : readText(venueNode?.address),
       lat: readText(geo?.latitude),
       lng: readText(geo?.longitude),
       ...offer,

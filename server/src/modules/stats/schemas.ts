@@ -15,11 +15,9 @@ export const nightStatsSchema = z
     title: z.string(),
     city: cityIdSchema,
     startsAt: instantSchema,
-    isAttended: z
-      .boolean()
-      .meta({
-        description: 'False for a night that only has spending or drinks',
-      }),
+    isAttended: z.boolean().meta({
+      description: 'False for a night that only has spending or drinks',
+    }),
     shares: totalsSchema,
     rounds: totalsSchema,
     drinks: z.int(),

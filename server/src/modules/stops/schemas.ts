@@ -14,13 +14,10 @@ export const countSchema = z.int().min(0).max(LIMITS.quantity);
 
 export const stopChangesSchema = z
   .object({
-    order: z
-      .int()
-      .min(0)
-      .meta({
-        description:
-          'The index among the night’s stops; a new stop is appended by default',
-      }),
+    order: z.int().min(0).meta({
+      description:
+        'The index among the night’s stops; a new stop is appended by default',
+    }),
     placeName: titleSchema.min(1),
     placeRef: titleSchema.nullable(),
     venueType: z.enum(VENUE_TYPES).nullable(),
@@ -56,12 +53,9 @@ export const stopSchema = z
     at: instantSchema,
     drinks: z.int().meta({description: 'Per person, like foods'}),
     foods: z.int(),
-    attendeeIds: z
-      .array(z.string())
-      .nullable()
-      .meta({
-        description: 'Null means the Going members who were not yet home',
-      }),
+    attendeeIds: z.array(z.string()).nullable().meta({
+      description: 'Null means the Going members who were not yet home',
+    }),
     ownDrinks: z
       .int()
       .nullable()

@@ -57,4 +57,3 @@ export const profileChangesSchema = z
 
 export type Person = z.infer<typeof personSchema>;
 export type User = z.infer<typeof userSchema>;
-export type ProfileChanges = z.infer<typeof profileChangesSchema>;
