@@ -46,7 +46,7 @@ test('New York: a bill with tax and tip is settled despite a guest, a stranger a
       await expectTexts(app, ['Invite from Ada', 'New York · 2 going']);
       await expect(app.getText('Ben')).toBeHidden();
       await app.tap('Accept');
-      await expectTexts(adaApp, ['1 hasn’t answered']);
+      await expectTexts(adaApp, ['No answer yet: Rex']);
       return app;
     });
 

@@ -12,8 +12,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import {PHOTO_DIRECTORY_NAME} from '../modules/photos/storage';
-import {DATABASE_FILE_NAME, type Db} from './connection';
+import {DATABASE_FILE_NAME, PHOTO_DIRECTORY_NAME, type Db} from './connection';
 import {sessions} from './schema/auth';
 import {nights} from './schema/nights';
 import {photos} from './schema/photos';

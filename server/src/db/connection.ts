@@ -7,6 +7,7 @@ import {migrateDatabase} from './migrate';
 export type Db = BetterSQLite3Database & {$client: Sqlite.Database};
 
 export const DATABASE_FILE_NAME = 'nightjar.sqlite';
+export const PHOTO_DIRECTORY_NAME = 'photos';
 
 /** Opens the database in `dataDirectory` and applies pending migrations. */
 export function openDatabase(

@@ -6,7 +6,11 @@ import {mkdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import type {AppContext, TransactionContext} from '../../context';
-import {prepareStatement, type Db} from '../../db/connection';
+import {
+  PHOTO_DIRECTORY_NAME,
+  prepareStatement,
+  type Db,
+} from '../../db/connection';
 import {photos, type PhotoRow} from '../../db/schema/photos';
 import {ApiError} from '../../errors';
 
@@ -14,8 +18,6 @@ export interface StoredPhoto {
   id: string;
   aspectRatio: number;
 }
-
-export const PHOTO_DIRECTORY_NAME = 'photos';
 
 const MAX_EDGE_PIXELS = 2048;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
