@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -13,20 +14,22 @@ import type {Services} from './src/services/Services';
 
 export default function App({services}: {services: Services}): ReactNode {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ServicesContext value={services}>
-        <PreferencesProvider>
-          <ThemeProvider>
-            <ErrorBoundary>
-              <ToastProvider>
-                <SessionProvider>
-                  <RootNavigator />
-                </SessionProvider>
-              </ToastProvider>
-            </ErrorBoundary>
-          </ThemeProvider>
-        </PreferencesProvider>
-      </ServicesContext>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <PreferencesProvider>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <SessionProvider>
+                    <RootNavigator />
+                  </SessionProvider>
+                </ToastProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </PreferencesProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

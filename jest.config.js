@@ -18,7 +18,10 @@ function defineProject(platform, testMatch) {
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     roots: ['<rootDir>/src', '<rootDir>/domain', '<rootDir>/test'],
     testMatch,
-    setupFiles: ['<rootDir>/test/setup.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup.js',
+    ],
     transform: {'\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   };

@@ -1,10 +1,13 @@
-import {FontAwesomeIcon} from '@fortawesome/react-native-fontawesome';
 import {memo, type ReactNode} from 'react';
+import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext';
 import {TONES, type ColorName, type Tone} from '../../theme/colors';
 import {radii} from '../../theme/tokens';
 import {ICONS, type IconName} from './icons';
 import {Column} from './Layout';
+
+/** Font Awesome paths can reach this far above and below their nominal box. */
+const VERTICAL_OVERFLOW = 32;
 
 interface IconProps {
   name: IconName;
@@ -15,9 +18,18 @@ interface IconProps {
 export const Icon = memo(
   ({name, size = 16, color = 'text'}: IconProps): ReactNode => {
     const {colors} = useTheme();
+    const [width, height, , , pathData] = ICONS[name].icon;
+    const viewBox = [
+      0,
+      -VERTICAL_OVERFLOW,
+      width,
+      height + 2 * VERTICAL_OVERFLOW,
+    ];
     return (
       <Column aria-hidden>
-        <FontAwesomeIcon icon={ICONS[name]} size={size} color={colors[color]} />
+        <Svg width={size} height={size} viewBox={viewBox.join(' ')}>
+          <Path d={String(pathData)} fill={colors[color]} />
+        </Svg>
       </Column>
     );
   },
