@@ -22,3 +22,19 @@ export function getBillEditorIds(
     ? {author: authorId, payer: payerId}
     : {host: hostId};
 }
+
+/** Replaces or appends `items` by id. Items that the edit does not name stay as they are now. */
+export function applyItemChanges<Item extends {id: string}>(
+  currentItems: Item[],
+  {
+    items = [],
+    removedItemIds = [],
+  }: {items?: Item[]; removedItemIds?: string[]},
+): Item[] {
+  const itemsById = new Map(
+    [...currentItems, ...items].map(item => [item.id, item]),
+  );
+  return [...itemsById.values()].filter(
+    item => !removedItemIds.includes(item.id),
+  );
+}

@@ -22,12 +22,15 @@ export interface Ledger {
   unnettedIds: readonly string[];
 }
 
-/** Balance per participant in `currency`: positive when owed, negative when owing. */
-export function computeBalances(
-  ledger: Ledger,
-  currency: Currency,
-): Map<string, number> {
-  return sumBalances(listDebts(ledger, currency));
+/** The host records a transfer between guests or deleted users, who are not among `accountIds`. */
+export function getPaymentRecorderIds(
+  {senderId, recipientId}: Transfer,
+  hostId: string,
+  accountIds: string[],
+): Record<string, string> {
+  return accountIds.includes(senderId) || accountIds.includes(recipientId)
+    ? {sender: senderId, recipient: recipientId}
+    : {host: hostId};
 }
 
 /** Transfers that bring every balance to zero. Recording one leaves the others unchanged. */

@@ -94,6 +94,25 @@ it('returns to the equal split of an itemised bill when a treat is cancelled', a
   expect((await ada.getJson(nightPath)).bills[0].mode).toBe('equal');
 });
 
+it('lets the host record what a guest paid to a deleted user', async () => {
+  const {ada, ben, nightId, nightPath} = await startWithCrew();
+  const guest = {id: randomUUID(), displayName: 'Sam'};
+  await ben.post(`${nightPath}/guests`, guest).expect(200);
+  await createBill(ben, nightId, {participantIds: [ben.id, guest.id]});
+  await ben.delete('/me').expect(200);
+  const [transfer] = (await ada.getJson(nightPath)).transfers;
+
+  await ada
+    .post(`${nightPath}/payments`, {
+      ...transfer,
+      id: randomUUID(),
+      seenPaymentCount: 0,
+    })
+    .expect(200);
+
+  expect((await ada.getJson(nightPath)).bills[0].state).toBe('settled');
+});
+
 it('lets the host delete the bill of a removed member', async () => {
   const {ada, ben, nightId, nightPath} = await startWithCrew();
   const billId = await createBill(ben, nightId);
@@ -142,6 +161,38 @@ describe('claims', () => {
     });
 
     expect(await readShares(ben, nightPath)).toEqual({[ben.id]: 2400});
+  });
+
+  it('keeps a split that happened after the editor was opened', async () => {
+    const {ada, ben, billId, item, nightPath} = await startWithItemisedBill();
+    await ben
+      .post(`/bill-items/${item.id}/split`, {newItemIds: [randomUUID()]})
+      .expect(200);
+
+    await ada
+      .patch(`/bills/${billId}`, {total: 2500, items: [buildItem(500)]})
+      .expect(200);
+
+    const [bill] = (await ben.getJson(nightPath)).bills;
+    expect(bill.items.map(({price, qty}) => price * qty)).toEqual([
+      1000, 1000, 500,
+    ]);
+  });
+
+  it('deletes the items in removedItemIds', async () => {
+    const {ada, billId, item, nightPath} = await startWithItemisedBill();
+
+    await ada
+      .patch(`/bills/${billId}`, {
+        total: 500,
+        items: [buildItem(500)],
+        removedItemIds: [item.id],
+      })
+      .expect(200);
+
+    expect((await ada.getJson(nightPath)).bills[0].items).toMatchObject([
+      {price: 500},
+    ]);
   });
 
   it('copies claims to each unit of a split quantity', async () => {

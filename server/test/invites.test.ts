@@ -8,13 +8,13 @@ import {
   startWithCrew,
 } from './support/nights';
 
-async function startWithStranger(night = {}) {
+async function startWithNonMember(night = {}) {
   const crew = await startWithCrew({night});
   return {...crew, dan: await crew.server.createUser('Dan')};
 }
 
 it('shows an invitee only the title, host, time, city and Going count', async () => {
-  const {ada, ben, dan, nightId} = await startWithStranger();
+  const {ada, ben, dan, nightId} = await startWithNonMember();
 
   const invite = await redeemInvite(ben, nightId, dan);
 
@@ -29,7 +29,7 @@ it('shows an invitee only the title, host, time, city and Going count', async ()
 });
 
 it('creates no membership before the invite is accepted', async () => {
-  const {ada, dan, nightId, nightPath} = await startWithStranger();
+  const {ada, dan, nightId, nightPath} = await startWithNonMember();
 
   await redeemInvite(ada, nightId, dan);
 
@@ -37,7 +37,7 @@ it('creates no membership before the invite is accepted', async () => {
 });
 
 it('adds the invitee with rsvp none on acceptance', async () => {
-  const {ada, dan, nightId, nightPath} = await startWithStranger();
+  const {ada, dan, nightId, nightPath} = await startWithNonMember();
   const invite = await redeemInvite(ada, nightId, dan);
 
   await dan.post(`/invites/${invite.id}/accept`);
@@ -49,7 +49,7 @@ it('adds the invitee with rsvp none on acceptance', async () => {
 });
 
 it('returns 403 for a direct invite to someone outside past crews', async () => {
-  const {ada, dan, nightPath} = await startWithStranger();
+  const {ada, dan, nightPath} = await startWithNonMember();
 
   await ada.post(`${nightPath}/invites`, {userIds: [dan.id]}).expect(403);
 });
@@ -66,7 +66,7 @@ it('lists a direct invite in the inbox', async () => {
 });
 
 it('expires an invite after 7 days', async () => {
-  const {server, ada, dan, nightId} = await startWithStranger({
+  const {server, ada, dan, nightId} = await startWithNonMember({
     startsAt: '2027-03-01T20:00:00Z',
   });
   const invite = await redeemInvite(ada, nightId, dan);
@@ -77,7 +77,7 @@ it('expires an invite after 7 days', async () => {
 });
 
 it('expires an invite when the night ends', async () => {
-  const {server, ada, dan, nightId} = await startWithStranger();
+  const {server, ada, dan, nightId} = await startWithNonMember();
   const invite = await redeemInvite(ada, nightId, dan);
 
   server.clock.time += DAY_MS;
@@ -86,7 +86,7 @@ it('expires an invite when the night ends', async () => {
 });
 
 it('replaces the link when a member is removed', async () => {
-  const {ada, ben, dan, nightId, nightPath} = await startWithStranger();
+  const {ada, ben, dan, nightId, nightPath} = await startWithNonMember();
   const linkCode = await issueLinkCode(ada, nightId);
 
   await ada.delete(`${nightPath}/members/${ben.id}`);
@@ -113,7 +113,7 @@ it('lets a member who left join again', async () => {
 });
 
 it('returns 429 after 20 failed look-ups', async () => {
-  const {ada, dan, nightId} = await startWithStranger();
+  const {ada, dan, nightId} = await startWithNonMember();
   for (let index = 0; index < 20; index++) {
     await dan.post('/invites/redeem', {linkCode: '0000000000'}).expect(404);
   }

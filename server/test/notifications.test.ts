@@ -128,3 +128,12 @@ it('withdraws the notification of a deleted message', async () => {
 
   expect(await receiveStoredPayloads(ada)).toEqual([]);
 });
+
+it('drops the stored notification of a deleted bill', async () => {
+  const {ada, ben, nightId} = await startWithDevice();
+  const billId = await createBill(ben, nightId);
+
+  await ben.delete(`/bills/${billId}`).expect(200);
+
+  expect(await receiveStoredPayloads(ada)).toEqual([]);
+});

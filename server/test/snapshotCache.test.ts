@@ -1,6 +1,6 @@
 import {HOUR_MS} from '@nightjar/domain';
 import {randomUUID} from 'node:crypto';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {runTransaction} from '../src/db/transactions';
 import {deleteBill} from '../src/modules/bills/service';
 import {getNight} from '../src/modules/memberships/queries';
@@ -22,7 +22,7 @@ async function startWithCachedBill(overrides = {}) {
 }
 
 describe('invalidation', () => {
-  test('a settlement is computed once per revision', async () => {
+  it('a settlement is computed once per revision', async () => {
     const {server, nightId} = await startWithCachedBill();
     const night = getNight(server.db, nightId);
 
@@ -31,7 +31,7 @@ describe('invalidation', () => {
     );
   });
 
-  test('a read after an edit has the new shares', async () => {
+  it('a read after an edit has the new shares', async () => {
     const {ada, billId, nightPath} = await startWithCachedBill();
 
     await ada.patch(`/bills/${billId}`, {total: 9000}).expect(200);
@@ -42,7 +42,7 @@ describe('invalidation', () => {
     ]);
   });
 
-  test('a read after a claim has the claimant’s share', async () => {
+  it('a read after a claim has the claimant’s share', async () => {
     const item = buildItem(6000);
     const {ben, nightPath} = await startWithCachedBill({
       mode: 'itemised',
@@ -57,7 +57,7 @@ describe('invalidation', () => {
     ]);
   });
 
-  test('a payment clears the sender’s open transfers', async () => {
+  it('a payment clears the sender’s open transfers', async () => {
     const {ada, ben, nightPath} = await startWithCachedBill();
 
     await ben
@@ -74,7 +74,7 @@ describe('invalidation', () => {
     expect(await ben.getJson('/me/transfers')).toEqual({transfers: []});
   });
 
-  test('a member who deletes their account is no longer netted', async () => {
+  it('a member who deletes their account is no longer netted', async () => {
     const {ben, cleo, nightId, nightPath} = await startWithCachedBill();
     await createBill(ben, nightId, {total: 3000});
     await ben.getJson(nightPath);
@@ -90,7 +90,7 @@ describe('invalidation', () => {
     });
   });
 
-  test('a settlement from a rolled-back transaction is not served', async () => {
+  it('a settlement from a rolled-back transaction is not served', async () => {
     const {server, ada, billId, nightId, nightPath} =
       await startWithCachedBill();
     await expect(
@@ -106,7 +106,7 @@ describe('invalidation', () => {
     expect((await ada.getJson(nightPath)).bills).toHaveLength(1);
   });
 
-  test('a night that reuses a deleted night’s id does not show its bills', async () => {
+  it('a night that reuses a deleted night’s id does not show its bills', async () => {
     const server = await startTestServer();
     const ada = await server.createUser('Ada');
     const ben = await server.createUser('Ben');
@@ -125,14 +125,14 @@ describe('invalidation', () => {
 });
 
 describe('at one revision', () => {
-  test('a draft is visible only to its author', async () => {
+  it('a draft is visible only to its author', async () => {
     const {ada, ben, nightPath} = await startWithCachedBill({state: 'draft'});
 
     expect((await ben.getJson(nightPath)).bills).toHaveLength(0);
     expect((await ada.getJson(nightPath)).bills).toHaveLength(1);
   });
 
-  test('home status is hidden only between a blocked pair', async () => {
+  it('home status is hidden only between a blocked pair', async () => {
     const {ada, ben, cleo, nightId, nightPath} = await startWithCrew();
     const socket = await ada.connectSocket();
     await socket.emitWithAck('home', {id: randomUUID(), nightId});
@@ -144,7 +144,7 @@ describe('at one revision', () => {
     expect((await ben.getJson(nightPath)).members[0].homeAt).toBeNull();
   });
 
-  test('ownDrinks changes only for its owner', async () => {
+  it('ownDrinks changes only for its owner', async () => {
     const {ada, ben, nightPath} = await startWithCrew();
     const id = randomUUID();
     await ada
@@ -162,7 +162,7 @@ describe('at one revision', () => {
     expect((await ben.getJson(nightPath)).stops[0].ownDrinks).toBeNull();
   });
 
-  test('unreadCount follows each viewer’s read marker', async () => {
+  it('unreadCount follows each viewer’s read marker', async () => {
     const {ada, ben, cleo, nightId, nightPath} = await startWithCrew();
     const socket = await ada.connectSocket();
     const {revision} = await socket.emitWithAck('message:send', {
@@ -178,7 +178,7 @@ describe('at one revision', () => {
     expect((await cleo.getJson(nightPath)).unreadCount).toBe(1);
   });
 
-  test('the state follows the clock', async () => {
+  it('the state follows the clock', async () => {
     const {server, ada, nightPath} = await startWithCachedBill();
 
     server.clock.time += 14 * HOUR_MS;

@@ -36,7 +36,7 @@ it('does not count a night that has not started', async () => {
   expect((await readStats(ada)).nights).toBe(0);
 });
 
-const outingArbitrary = fc.record({
+const statsEntryArbitrary = fc.record({
   currency: fc.constantFrom('GBP', 'HUF'),
   billTotal: fc.integer({min: 1, max: 50_000}),
   roundAmount: fc.integer({min: 0, max: 9000}),
@@ -49,30 +49,30 @@ const outingArbitrary = fc.record({
 /** Each entry is created with its first values, edited to its second, and may then be deleted. */
 const historyArbitrary = fc.array(
   fc.record({
-    initial: outingArbitrary,
-    edited: outingArbitrary,
+    initial: statsEntryArbitrary,
+    edited: statsEntryArbitrary,
     isDeleted: fc.boolean(),
   }),
   {minLength: 1, maxLength: 4},
 );
 
 /** Ben's stats when he buys each round and splits each of Ada's bills with her. */
-function recomputeStats(outings) {
+function recomputeStats(entries) {
   const sumSpending = currency =>
-    outings
-      .filter(outing => outing.currency === currency)
+    entries
+      .filter(entry => entry.currency === currency)
       .reduce(
-        (sum, outing) =>
+        (sum, entry) =>
           sum +
-          Math.floor(outing.billTotal / 2) +
-          (outing.isOnBill ? 0 : outing.roundAmount),
+          Math.floor(entry.billTotal / 2) +
+          (entry.isOnBill ? 0 : entry.roundAmount),
         0,
       );
   return {
     nights: 1,
-    drinks: outings.reduce(
-      (sum, outing) =>
-        sum + (outing.ownDrinks ?? (outing.isPresent ? outing.drinks : 0)),
+    drinks: entries.reduce(
+      (sum, entry) =>
+        sum + (entry.ownDrinks ?? (entry.isPresent ? entry.drinks : 0)),
       0,
     ),
     spent: ['GBP', 'HUF']
@@ -81,28 +81,28 @@ function recomputeStats(outings) {
   };
 }
 
-async function applyOuting({ada, ben, billId, stopId, roundId}, outing) {
+async function applyStatsEntry({ada, ben, billId, stopId, roundId}, entry) {
   await ada
     .patch(`/bills/${billId}`, {
-      total: outing.billTotal,
-      currency: outing.currency,
+      total: entry.billTotal,
+      currency: entry.currency,
     })
     .expect(200);
   await ben
     .patch(`/stops/${stopId}`, {
-      drinks: outing.drinks,
-      attendeeIds: outing.isPresent ? [ben.id] : [ada.id],
+      drinks: entry.drinks,
+      attendeeIds: entry.isPresent ? [ben.id] : [ada.id],
     })
     .expect(200);
   await ben
     .patch(`/rounds/${roundId}`, {
-      amount: outing.roundAmount,
-      currency: outing.currency,
-      isOnBill: outing.isOnBill,
+      amount: entry.roundAmount,
+      currency: entry.currency,
+      isOnBill: entry.isOnBill,
     })
     .expect(200);
   await ben
-    .put(`/stops/${stopId}/own-drinks`, {drinks: outing.ownDrinks})
+    .put(`/stops/${stopId}/own-drinks`, {drinks: entry.ownDrinks})
     .expect(200);
   await readStats(ben);
 }
@@ -123,8 +123,8 @@ it('stores stats that equal an independent recomputation after random edits and 
         billId: await createBill(ada, nightId),
         roundId: await createRound(ben, stopId),
       };
-      await applyOuting(records, initial);
-      await applyOuting(records, edited);
+      await applyStatsEntry(records, initial);
+      await applyStatsEntry(records, edited);
       if (isDeleted) {
         await Promise.all([
           ada.delete(`/bills/${records.billId}`),

@@ -1,6 +1,6 @@
 import {getDistanceMetres, VENUE_TYPES} from '@nightjar/domain';
 import fc from 'fast-check';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {
   deleteVenue,
   getVenue,
@@ -19,7 +19,7 @@ import {
 } from './support/venues';
 
 describe('GET /venues', () => {
-  test('returns venues with their source and attribution', async () => {
+  it('returns venues with their source and attribution', async () => {
     const server = await startTestServer();
     await importFeatures(server.context, [
       buildFeature('Heron', {'addr:full': '1 Invented Lane'}),
@@ -43,7 +43,7 @@ describe('GET /venues', () => {
     });
   });
 
-  test('rejects an unknown type', async () => {
+  it('rejects an unknown type', async () => {
     const ada = await (await startTestServer()).createUser('Ada');
     const {body} = await ada.get('/venues?lat=51.5&lng=0&type=zoo').expect(400);
     expect(body.error.field).toBe('type');
@@ -51,7 +51,7 @@ describe('GET /venues', () => {
 });
 
 describe('nearby search', () => {
-  test('orders by metres, not degrees', async () => {
+  it('orders by metres, not degrees', async () => {
     const store = await createStoreWith([
       buildFeature('Suburb', {north: 30_000}),
       buildFeature('North', {north: 100}),
@@ -60,24 +60,24 @@ describe('nearby search', () => {
     expect(listNames(store)).toEqual(['East', 'North', 'Suburb']);
   });
 
-  test.each(VENUE_TYPES)('filters by the type %s', async type => {
+  it.each(VENUE_TYPES)('filters by the type %s', async type => {
     const store = await createStoreWith(
       VENUE_TYPES.map(amenity => buildFeature(amenity, {amenity})),
     );
     expect(listNames(store, {type})).toEqual([type]);
   });
 
-  test('is empty outside every city', async () => {
+  it('is empty outside every city', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     expect(listNames(store, {lat: 52})).toEqual([]);
   });
 
-  test('excludes the venues of other cities', async () => {
+  it('excludes the venues of other cities', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     expect(listNames(store, {lat: 48.86, lng: 2.35})).toEqual([]);
   });
 
-  test('lists each credit once', async () => {
+  it('lists each credit once', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     await importFeatures(store, [buildFeature('Otter')], {
       copyright: 'OpenStreetMap contributors, ODbL 1.0; Example Guide',
@@ -88,7 +88,7 @@ describe('nearby search', () => {
     ]);
   });
 
-  test.each([undefined, 'heron'])(
+  it.each([undefined, 'heron'])(
     'equals a full sort when search is %s',
     async search => {
       const store = createStore();
@@ -132,7 +132,7 @@ describe('nearby search', () => {
 });
 
 describe('name search', () => {
-  test.each([
+  it.each([
     ['CAFE', 'Café de l’Étoile'],
     ["l'etoile", 'Café de l’Étoile'],
     ['etoile', 'Café de l’Étoile'],
@@ -150,12 +150,12 @@ describe('name search', () => {
     expect(listNames(store, {search})).toEqual([name]);
   });
 
-  test('treats an FTS5 operator as a word', async () => {
+  it('treats an FTS5 operator as a word', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     expect(listNames(store, {search: 'heron OR otter'})).toEqual([]);
   });
 
-  test('combines with the type filter', async () => {
+  it('combines with the type filter', async () => {
     const store = await createStoreWith([
       buildFeature('Heron Bar'),
       buildFeature('Heron Arms', {amenity: 'pub'}),
@@ -169,7 +169,7 @@ describe('name search', () => {
 describe('operator functions', () => {
   const fields = {name: 'Otter', type: 'pub', address: '', ...ORIGIN};
 
-  test('searchCityVenues pages the matches in name order', async () => {
+  it('searchCityVenues pages the matches in name order', async () => {
     const store = await createStoreWith(
       ['Red Heron', 'Otter', 'Blue Heron', 'Grey Heron'].map(name =>
         buildFeature(name),
@@ -185,14 +185,14 @@ describe('operator functions', () => {
     ).toMatchObject({venues: [{name: 'Grey Heron'}], totalCount: 3});
   });
 
-  test('updateVenue reindexes the name', async () => {
+  it('updateVenue reindexes the name', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     await updateVenue(store, '1', fields);
     expect(listNames(store, {search: 'heron'})).toEqual([]);
     expect(listNames(store, {search: 'otter'})).toEqual(['Otter']);
   });
 
-  test('updateVenue moves a venue to the city of its coordinates', async () => {
+  it('updateVenue moves a venue to the city of its coordinates', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     const paris = {lat: 48.86, lng: 2.35};
     await updateVenue(store, '1', {...fields, ...paris});
@@ -201,7 +201,7 @@ describe('operator functions', () => {
     ]);
   });
 
-  test('updateVenue rejects coordinates outside every city', async () => {
+  it('updateVenue rejects coordinates outside every city', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     await expect(
       updateVenue(store, '1', {...fields, lat: 0}),
@@ -209,14 +209,14 @@ describe('operator functions', () => {
     expect(getVenue(store.db, '1').name).toBe('Heron');
   });
 
-  test('deleteVenue removes the venue from searches', async () => {
+  it('deleteVenue removes the venue from searches', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     await deleteVenue(store, '1');
     expect(listNames(store)).toEqual([]);
     expect(listNames(store, {search: 'heron'})).toEqual([]);
   });
 
-  test.each(['7', 'abc'])('getVenue rejects the unknown id %s', venueId => {
+  it.each(['7', 'abc'])('getVenue rejects the unknown id %s', venueId => {
     expect(() => getVenue(createStore().db, venueId)).toThrow('does not exist');
   });
 });

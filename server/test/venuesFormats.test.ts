@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import {readFileSync} from 'node:fs';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {readVenueFile} from '../src/modules/venues/import/readVenueFile';
 import {buildFeature, buildGeoJsonFile} from './support/venues';
 
@@ -15,7 +15,7 @@ function readText(
   });
 }
 
-test.each(['venues.geojson', 'overpass.json', 'venues.csv'])(
+it.each(['venues.geojson', 'overpass.json', 'venues.csv'])(
   'reads %s and assigns cities',
   async source => {
     const bytes = readFileSync(`test/fixtures/venues/${source}`);
@@ -49,7 +49,7 @@ test.each(['venues.geojson', 'overpass.json', 'venues.csv'])(
 );
 
 describe('CSV', () => {
-  test.each([
+  it.each([
     ['utf-8', true],
     ['utf-16le', true],
     ['utf-16be', true],
@@ -62,7 +62,7 @@ describe('CSV', () => {
     expect(accepted[0].name).toBe('L’Œuf Brûlé');
   });
 
-  test('decodes a Budapest file as windows-1250', async () => {
+  it('decodes a Budapest file as windows-1250', async () => {
     const {accepted} = await readText(
       'name,type,lat,lon\nTűzhely Söröző,pub,47.5,19.06',
       {encoding: 'windows-1250'},
@@ -70,7 +70,7 @@ describe('CSV', () => {
     expect(accepted[0].name).toBe('Tűzhely Söröző');
   });
 
-  test.each([
+  it.each([
     [
       'decimal commas',
       'Name;Category;Latitude;Longitude\r\nHeron;Café;51,5;-0,13\r\n',
@@ -88,7 +88,7 @@ describe('CSV', () => {
     });
   });
 
-  test('does not read a blank longitude as Greenwich', async () => {
+  it('does not read a blank longitude as Greenwich', async () => {
     const {skipped} = await readText('name,type,lat,lon\nHeron,bar,51.5,');
     expect(skipped).toEqual([
       {recordNumber: 1, name: 'Heron', reason: 'missing_coordinates'},
@@ -99,18 +99,18 @@ describe('CSV', () => {
 describe('attribution', () => {
   const text = 'name,type,lat,lon\nHeron,bar,51.5,-0.13';
 
-  test('is empty for a file without OpenStreetMap tags', async () => {
+  it('is empty for a file without OpenStreetMap tags', async () => {
     expect((await readText(text)).accepted[0].attribution).toBe('');
   });
 
-  test('can be set by the operator', async () => {
+  it('can be set by the operator', async () => {
     const {accepted} = await readText(text, {attribution: 'City Guide'});
     expect(accepted[0].attribution).toBe('City Guide');
   });
 });
 
 describe('records', () => {
-  test.each([
+  it.each([
     ['missing_name', buildFeature(' ')],
     ['missing_name', null],
     ['name_too_long', buildFeature('x'.repeat(121))],
@@ -131,7 +131,7 @@ describe('records', () => {
     });
   });
 
-  test('can have coordinates as strings', async () => {
+  it('can have coordinates as strings', async () => {
     const geometry = {type: 'Point', coordinates: ['-0.13', '51.5']};
     const file = buildGeoJsonFile([{...buildFeature('Heron'), geometry}]);
     expect((await readVenueFile(file)).accepted).toMatchObject([
@@ -140,7 +140,7 @@ describe('records', () => {
   });
 });
 
-test.each([
+it.each([
   ['The file is empty', '\n'],
   ['not valid JSON', '{"features": ['],
   ['"features" array', '{"venues": []}'],
@@ -163,19 +163,19 @@ describe('limits', {timeout: 60_000}, () => {
   const readRows = rowCount =>
     readText(`name,type,lat,lon${'\nx'.repeat(rowCount)}`);
 
-  test('accepts 50 MB', async () => {
+  it('accepts 50 MB', async () => {
     expect(await readBytes(52_428_800)).toEqual({accepted: [], skipped: []});
   });
 
-  test('rejects one byte more', async () => {
+  it('rejects one byte more', async () => {
     await expect(readBytes(52_428_801)).rejects.toThrow('limited to 50 MB');
   });
 
-  test('reads 200,000 records', async () => {
+  it('reads 200,000 records', async () => {
     expect((await readRows(200_000)).skipped).toHaveLength(200_000);
   });
 
-  test('rejects one record more', async () => {
+  it('rejects one record more', async () => {
     await expect(readRows(200_001)).rejects.toThrow(
       'limited to 200,000 records',
     );

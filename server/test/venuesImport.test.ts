@@ -2,7 +2,7 @@ import {CITY_IDS, VENUE_TYPES} from '@nightjar/domain';
 import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 import {setImmediate} from 'node:timers/promises';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {loadBundledVenues} from '../src/modules/venues/import/bundledVenues';
 import {importVenues} from '../src/modules/venues/import/importVenues';
 import {
@@ -25,7 +25,7 @@ function countVenues({db}, city = 'london', type?) {
 }
 
 describe('importVenues', () => {
-  test('creates nothing on a second import', async () => {
+  it('creates nothing on a second import', async () => {
     const features = [buildFeature('Heron'), buildFeature('Otter')];
     const store = await createStoreWith(features);
     expect(await importFeatures(store, features)).toMatchObject({
@@ -35,7 +35,7 @@ describe('importVenues', () => {
     expect(countVenues(store)).toBe(2);
   });
 
-  test('creates no duplicate in concurrent imports', async () => {
+  it('creates no duplicate in concurrent imports', async () => {
     const store = createStore();
     const features = [buildFeature('Heron')];
     await Promise.all([
@@ -45,7 +45,7 @@ describe('importVenues', () => {
     expect(listNames(store)).toEqual(['Heron']);
   });
 
-  test('renames the venue with the same OpenStreetMap id', async () => {
+  it('renames the venue with the same OpenStreetMap id', async () => {
     const store = await createStoreWith([
       buildFeature('Heron', {'@id': 'node/1'}),
     ]);
@@ -53,7 +53,7 @@ describe('importVenues', () => {
     expect(listNames(store)).toEqual(['Otter']);
   });
 
-  test('keeps a distant venue with the same id', async () => {
+  it('keeps a distant venue with the same id', async () => {
     const store = await createStoreWith([
       buildFeature('Heron', {'@id': 'node/1'}),
     ]);
@@ -63,7 +63,7 @@ describe('importVenues', () => {
     expect(listNames(store)).toEqual(['Heron', 'Otter']);
   });
 
-  test('keeps two branches of a chain', async () => {
+  it('keeps two branches of a chain', async () => {
     const store = await createStoreWith([
       buildFeature('Chain'),
       buildFeature('Chain', {north: 80}),
@@ -71,7 +71,7 @@ describe('importVenues', () => {
     expect(listNames(store)).toEqual(['Chain', 'Chain']);
   });
 
-  test('keeps the stored address when the record has none', async () => {
+  it('keeps the stored address when the record has none', async () => {
     const store = await createStoreWith([
       buildFeature('Heron', {address: '1 Invented Lane'}),
     ]);
@@ -82,7 +82,7 @@ describe('importVenues', () => {
     });
   });
 
-  test('reports without storing in a dry run', async () => {
+  it('reports without storing in a dry run', async () => {
     const store = await createStoreWith([buildFeature('Heron')]);
     const file = buildGeoJsonFile(
       ['The Heron', 'Otter', '', ''].map(name => buildFeature(name)),
@@ -95,7 +95,7 @@ describe('importVenues', () => {
     expect(listNames(store)).toEqual(['Heron']);
   });
 
-  test('yields to the event loop between batches', async () => {
+  it('yields to the event loop between batches', async () => {
     const store = createStore();
     const pendingImport = importFeatures(
       store,
@@ -119,7 +119,7 @@ describe('an import over a bundled venue', () => {
     return store;
   }
 
-  test.each([
+  it.each([
     ['The Otter & Oar', 'Otter and Oar', ''],
     ['Heron & Co', 'Heron and Company', ''],
     ['Heron Theatre Pub', 'Heron Theater', ''],
@@ -132,7 +132,7 @@ describe('an import over a bundled venue', () => {
     expect(listNames(store)).toEqual([name]);
   });
 
-  test.each([
+  it.each([
     ['Heron Grill', {address: '9 Invented Lane'}],
     ['Little Heron', {}],
     ['Otter Bar', {}],
@@ -144,7 +144,7 @@ describe('an import over a bundled venue', () => {
     expect(listNames(store)).toEqual(['Heron Bar', name]);
   });
 
-  test('prefers an equal name to an earlier similar one', async () => {
+  it('prefers an equal name to an earlier similar one', async () => {
     const store = await importOverBundled('Heron', [
       buildFeature('Heron Deli'),
       buildFeature('The Heron', {north: 100}),
@@ -154,7 +154,7 @@ describe('an import over a bundled venue', () => {
 });
 
 describe('loadBundledVenues', () => {
-  test('loads at least 80 venues per city and 8 per type', async () => {
+  it('loads at least 80 venues per city and 8 per type', async () => {
     const store = createStore();
     await loadBundledVenues(store);
     for (const city of CITY_IDS) {
@@ -168,7 +168,7 @@ describe('loadBundledVenues', () => {
     }
   });
 
-  test('does not restore a deleted venue', async () => {
+  it('does not restore a deleted venue', async () => {
     const store = createStore();
     await loadBundledVenues(store);
     await deleteVenue(
@@ -179,7 +179,7 @@ describe('loadBundledVenues', () => {
     expect(listNames(store, {search: 'ronnie'})).toEqual([]);
   });
 
-  test('does not duplicate a venue imported before the first start', async () => {
+  it('does not duplicate a venue imported before the first start', async () => {
     const store = await createStoreWith([buildFeature('Ronnie Scott’s Club')]);
     await loadBundledVenues(store);
     expect(listNames(store, {search: 'ronnie'})).toEqual([
@@ -203,7 +203,7 @@ describe('npm run import:venues', {timeout: 60_000}, () => {
     );
   }
 
-  test('stores a file relative to INIT_CWD', () => {
+  it('stores a file relative to INIT_CWD', () => {
     const store = createStore();
     expect(runCommand(store, 'venues.csv').stdout).toBe(
       'Accepted 3: 3 created, 0 updated\n',
@@ -211,14 +211,14 @@ describe('npm run import:venues', {timeout: 60_000}, () => {
     expect(listNames(store)).toEqual(['The Otter’s Oar']);
   });
 
-  test('prints only a JSON array in a dry run', () => {
+  it('prints only a JSON array in a dry run', () => {
     const store = createStore();
     const {stdout} = runCommand(store, 'venues.csv', '--dry-run');
     expect(JSON.parse(stdout)).toHaveLength(3);
     expect(listNames(store)).toEqual([]);
   });
 
-  test('fails with the path of a missing file', () => {
+  it('fails with the path of a missing file', () => {
     expect(runCommand(createStore(), 'missing.csv')).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('missing.csv'),

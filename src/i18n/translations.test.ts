@@ -33,17 +33,17 @@ function getPlaceholdersByKey(language) {
 describe.each(LANGUAGES.filter(language => language !== 'en'))(
   '%s',
   language => {
-    test('has the same keys as English', () => {
+    it('has the same keys as English', () => {
       expect(listKeys(language).sort()).toEqual(listKeys('en').sort());
     });
 
-    test('has the same placeholders as English in each text', () => {
+    it('has the same placeholders as English in each text', () => {
       expect(getPlaceholdersByKey(language)).toEqual(
         getPlaceholdersByKey('en'),
       );
     });
 
-    test('needs only the plural forms that English has, for counts up to 10,000', () => {
+    it('needs only the plural forms that English has, for counts up to 10,000', () => {
       const pluralRules = new Intl.PluralRules(language);
       const forms = Array.from({length: 10_001}, (_, count) =>
         pluralRules.select(count),
@@ -54,7 +54,7 @@ describe.each(LANGUAGES.filter(language => language !== 'en'))(
   },
 );
 
-test.each([
+it.each([
   ['en', '0 bills'],
   ['fr', '0 addition'],
   ['de', '0 Rechnungen'],
@@ -64,7 +64,7 @@ test.each([
   expect(createI18n(language).t('bills.count', {count: 0})).toBe(expected);
 });
 
-test.each([
+it.each([
   ['en', 'Sat 30 Jan'],
   ['fr', 'sam. 30 janv.'],
   ['de', 'Sa, 30. Jan.'],
@@ -76,7 +76,7 @@ test.each([
   expect(dayjs('2027-01-30').locale(language).format(pattern)).toBe(expected);
 });
 
-test.each([
+it.each([
   ['en', '€12,345.60'],
   ['fr', '12\u202f345,60\u00a0€'],
   ['de', '12.345,60\u00a0€'],
@@ -86,10 +86,10 @@ test.each([
   expect(formatMoney(1_234_560, 'EUR', language)).toBe(expected);
 });
 
-test('the first supported device language is selected', () => {
+it('the first supported device language is selected', () => {
   expect(selectLanguage(['sv', 'hu', 'de'])).toBe('hu');
 });
 
-test('English is selected when no device language is supported', () => {
+it('English is selected when no device language is supported', () => {
   expect(selectLanguage(['sv'])).toBe('en');
 });

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {splitIntoBatches} from '../collections';
 import {readDataDirectory} from '../config';
@@ -15,6 +14,7 @@ import {upsertEventBatches} from '../modules/eventImports/upsert';
 import type {CityEvent} from '../modules/events/schemas';
 import {formatLocalDate} from '../modules/events/wallTime';
 import {formatInstant, formatNullableInstant} from '../time';
+import {resolveArgumentPath} from './arguments';
 
 const USAGE = `Usage: npm run import:events -- FILE --city CITY [--from YYYY-MM-DD] [--dry-run]
   [--category CATEGORY] [--venue NAME] [--lat DEGREES --lng DEGREES]
@@ -51,7 +51,7 @@ function parseArguments(): {
     dateOrder: values['date-order'],
   });
   return {
-    filePath: path.resolve(process.env.INIT_CWD ?? '', file),
+    filePath: resolveArgumentPath(file),
     isDryRun: values['dry-run'],
     options: {
       ...options,

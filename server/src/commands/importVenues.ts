@@ -14,6 +14,7 @@ import {
   type VenueFile,
   type VenueFileContents,
 } from '../modules/venues/import/readVenueFile';
+import {resolveArgumentPath} from './arguments';
 
 const USAGE =
   'Usage: npm run import:venues -- FILE [--dry-run] [--attribution TEXT]';
@@ -47,8 +48,7 @@ async function main(): Promise<void> {
   if (fileArgument === undefined || positionals.length > 1) {
     throw new Error(USAGE);
   }
-  // npm runs scripts in server/; INIT_CWD is where the operator ran npm.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', fileArgument);
+  const filePath = resolveArgumentPath(fileArgument);
   requireImportFileSize((await stat(filePath)).size);
 
   const processFile = values['dry-run'] ? printVenues : storeVenues;

@@ -1,7 +1,7 @@
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {readDataDirectory} from '../config';
 import type {CopyReport} from '../db/backup';
+import {resolveArgumentPath} from './arguments';
 
 /** The command line that `db:backup` and `db:restore` share. */
 export function runCopyCommand(
@@ -16,8 +16,7 @@ export function runCopyCommand(
     }
     const {targetDirectory, photoCount, missingFileNames} = copyData(
       readDataDirectory(process.env),
-      // npm runs scripts in server/; INIT_CWD is where the operator ran npm.
-      path.resolve(process.env.INIT_CWD ?? '', directoryArgument),
+      resolveArgumentPath(directoryArgument),
     );
     console.log(
       `Copied the database and its photos (${photoCount}) to ${targetDirectory}`,

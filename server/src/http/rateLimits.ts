@@ -49,6 +49,13 @@ export async function consumeRateLimit(
   }
 }
 
+export function consumeSignInLimit(
+  limiters: RateLimiters,
+  request: Request,
+): Promise<void> {
+  return consumeRateLimit(limiters.signInCallsPerIp, getIpAddress(request));
+}
+
 /** Counts only the look-ups that return `undefined`, and refuses all once the limit is spent. */
 export async function limitFailedLookups<Row>(
   limiter: RateLimiterMemory,

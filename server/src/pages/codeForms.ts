@@ -2,7 +2,7 @@ import type {RequestHandler} from 'express';
 import {z} from 'zod';
 import type {AppContext} from '../context';
 import {parseInput} from '../errors';
-import {consumeRateLimit, getIpAddress} from '../http/rateLimits';
+import {consumeSignInLimit} from '../http/rateLimits';
 import {emailSchema} from '../http/schemas';
 import {sendPage} from './rendering';
 
@@ -12,10 +12,7 @@ const emailFormSchema = z.object({email: z.string()});
 
 export function createIpRateLimit({rateLimiters}: AppContext): RequestHandler {
   return async (request, _response, next) => {
-    await consumeRateLimit(
-      rateLimiters.signInCallsPerIp,
-      getIpAddress(request),
-    );
+    await consumeSignInLimit(rateLimiters, request);
     next();
   };
 }

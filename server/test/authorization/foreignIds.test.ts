@@ -82,7 +82,10 @@ describe('an id from another night', () => {
       'POST /nights/{nightId}/bills',
       ids => ({total: 1300, items: buildItems(ids.itemId)}),
     ],
-    ['PATCH /bills/{billId}', ids => ({items: buildItems(ids.itemId)})],
+    [
+      'PATCH /bills/{billId}',
+      ids => ({total: 2600, items: buildItems(ids.itemId)}),
+    ],
     ['POST /bill-items/{itemId}/split', ids => ({newItemIds: [ids.itemId]})],
     ['POST /nights/{nightId}/guests', ids => ({id: ids.guestId})],
     ['POST /nights/{nightId}/guests', ids => ({id: ids.userId})],

@@ -64,3 +64,14 @@ it('keeps later members out of the crew of someone who left', async () => {
   const {people} = await ben.getJson('/me/crew');
   expect(people.map(person => person.displayName)).toEqual(['Ada', 'Cleo']);
 });
+
+it('hides the payment handles of a former member who is owed nothing', async () => {
+  const {ada, ben, nightPath} = await startWithCrew();
+  await ben.delete(`${nightPath}/members/${ben.id}`).expect(200);
+
+  await ben.patch('/me', {paymentHandles: {paypal: 'bensmith'}}).expect(200);
+
+  expect(
+    (await ada.getJson(nightPath)).formerMembers[0].paymentHandles,
+  ).toEqual({});
+});

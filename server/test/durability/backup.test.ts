@@ -11,7 +11,7 @@ import {
   createTemporaryDirectory,
   listCorruptions,
   listPhotoFileNames,
-  listUnstoredAnswers,
+  listUnstoredResponses,
   PROCESS_TEST_TIMEOUT_MS,
   queryValues,
   startProcessWithNight,
@@ -97,14 +97,14 @@ it('invalidates device caches that are newer than the restored backup', async ()
   expect(page.visibilityKey).not.toBe(cachedPage.visibilityKey);
 });
 
-it('backs up every earlier write of a server under load', async () => {
+it('makes a complete and consistent backup of a server under load', async () => {
   const {server, ada, nightId} = await startProcessWithNight();
   const backupDirectory = createTemporaryDirectory();
-  const {answers} = await startWriteLoad(ada, nightId);
-  await vi.waitUntil(() => answers.length >= 100, {
+  const {responses} = await startWriteLoad(ada, nightId);
+  await vi.waitUntil(() => responses.length >= 100, {
     timeout: PROCESS_TEST_TIMEOUT_MS,
   });
-  const earlierAnswers = [...answers];
+  const earlierResponses = [...responses];
 
   const result = await runScript(
     'db:backup',
@@ -113,7 +113,7 @@ it('backs up every earlier write of a server under load', async () => {
   );
 
   expect(result).toEqual({exitCode: 0, stderr: ''});
-  expect(listUnstoredAnswers(backupDirectory, earlierAnswers)).toEqual([]);
+  expect(listUnstoredResponses(backupDirectory, earlierResponses)).toEqual([]);
   expect(listPhotoFiles(backupDirectory)).toEqual(
     listPhotoFileNames(backupDirectory),
   );

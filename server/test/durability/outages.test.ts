@@ -95,9 +95,9 @@ describe('a full disk', () => {
     const acknowledgedIds = [];
     while (acknowledgedIds.length < MAX_MESSAGE_COUNT) {
       const message = {id: randomUUID(), nightId, body: 'a'.repeat(4000)};
-      const answer = await socket.emitWithAck('message:send', message);
-      if (answer.error) {
-        return {acknowledgedIds, refusedMessage: message, answer};
+      const response = await socket.emitWithAck('message:send', message);
+      if (response.error) {
+        return {acknowledgedIds, refusedMessage: message, response};
       }
       acknowledgedIds.push(message.id);
     }
@@ -111,21 +111,30 @@ describe('a full disk', () => {
     // SQLite raises the limit to the current page count.
     server.db.$client.pragma('max_page_count = 1');
 
-    const {answer} = await sendUntilRefused(ada, nightId);
+    const {response} = await sendUntilRefused(ada, nightId);
 
-    expect(answer).toEqual({status: 503, error: STORAGE_ERROR});
+    expect(response).toEqual({status: 503, error: STORAGE_ERROR});
   });
 
   it('is reported when the commit cannot be written', async () => {
     const {ada, nightId} = await startWithFileSizeLimit();
 
-    const {answer} = await sendUntilRefused(ada, nightId);
+    const {response} = await sendUntilRefused(ada, nightId);
 
-    expect(answer).toEqual({status: 503, error: STORAGE_ERROR});
+    expect(response).toEqual({status: 503, error: STORAGE_ERROR});
     await ada.get(`/nights/${nightId}`).expect(200);
   });
 
-  it('corrupts nothing, and the refused write succeeds once there is space', async () => {
+  it('corrupts nothing', async () => {
+    const {server, ada, nightId} = await startWithFileSizeLimit();
+    await sendUntilRefused(ada, nightId);
+
+    await server.restart('SIGKILL');
+
+    expect(listCorruptions(server.dataDirectory)).toEqual([]);
+  });
+
+  it('stores the refused write once there is space', async () => {
     const {server, ada, nightId} = await startWithFileSizeLimit();
     const {acknowledgedIds, refusedMessage} = await sendUntilRefused(
       ada,
@@ -142,7 +151,6 @@ describe('a full disk', () => {
         "SELECT id FROM messages WHERE kind = 'text' ORDER BY sequence",
       ),
     ).toEqual([...acknowledgedIds, refusedMessage.id]);
-    expect(listCorruptions(server.dataDirectory)).toEqual([]);
   });
 
   it('refuses a photo and leaves no partial file', async () => {

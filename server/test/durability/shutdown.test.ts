@@ -8,7 +8,7 @@ import {waitForEvent} from '../support/TestClient';
 import {
   listCorruptions,
   listPhotoFileNames,
-  listUnstoredAnswers,
+  listUnstoredResponses,
   PROCESS_TEST_TIMEOUT_MS,
   startProcessWithNight,
   startWriteLoad,
@@ -18,15 +18,15 @@ vi.setConfig({testTimeout: PROCESS_TEST_TIMEOUT_MS});
 
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 3);
 
-async function stopUnderLoad({server, ada, nightId}, signal, answerCount) {
-  const {answers, completion} = await startWriteLoad(ada, nightId);
-  await vi.waitUntil(() => answers.length >= answerCount, {
+async function stopUnderLoad({server, ada, nightId}, signal, responseCount) {
+  const {responses, completion} = await startWriteLoad(ada, nightId);
+  await vi.waitUntil(() => responses.length >= responseCount, {
     timeout: PROCESS_TEST_TIMEOUT_MS,
     interval: 1,
   });
   await server.stop(signal);
   await completion;
-  return answers;
+  return responses;
 }
 
 /** Resolves once the server has read the headers and waits for the body. */
@@ -50,34 +50,34 @@ it(
   async ({annotate}) => {
     const context = await startProcessWithNight();
     const {dataDirectory} = context.server;
-    const answers = [];
+    const responses = [];
 
     for (let killIndex = 0; killIndex < KILL_COUNT; killIndex++) {
-      answers.push(
+      responses.push(
         ...(await stopUnderLoad(context, 'SIGKILL', 100 + 7 * killIndex)),
       );
       await context.server.start();
     }
 
-    expect(listUnstoredAnswers(dataDirectory, answers)).toEqual([]);
+    expect(listUnstoredResponses(dataDirectory, responses)).toEqual([]);
     expect(
       listPhotoFileNames(dataDirectory).filter(
         name => !existsSync(path.join(dataDirectory, 'photos', name)),
       ),
     ).toEqual([]);
     expect(listCorruptions(dataDirectory)).toEqual([]);
-    await annotate(`${answers.length} acknowledged writes`);
+    await annotate(`${responses.length} acknowledged writes`);
   },
 );
 
 it('stores every write that it answers while it stops on SIGTERM', async () => {
   const context = await startProcessWithNight();
 
-  const answers = await stopUnderLoad(context, 'SIGTERM', 100);
+  const responses = await stopUnderLoad(context, 'SIGTERM', 100);
 
-  expect(listUnstoredAnswers(context.server.dataDirectory, answers)).toEqual(
-    [],
-  );
+  expect(
+    listUnstoredResponses(context.server.dataDirectory, responses),
+  ).toEqual([]);
 });
 
 it('completes a request in progress after SIGTERM, then exits with 0', async () => {

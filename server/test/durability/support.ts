@@ -68,10 +68,10 @@ export async function startWriteLoad(user, nightId) {
   const sendNight = async () => (await user.post('/nights', buildNight())).body;
   const sendPhoto = async () => (await uploadPhoto(user, nightId)).body;
 
-  const answers = [];
+  const responses = [];
   async function runWriter(sendWrite) {
     for (let index = 0; index < MAX_WRITES_PER_WRITER; index++) {
-      answers.push(await sendWrite());
+      responses.push(await sendWrite());
     }
   }
   const writers = [
@@ -79,18 +79,18 @@ export async function startWriteLoad(user, nightId) {
     ...Array(3).fill(sendNight),
     ...Array(2).fill(sendPhoto),
   ];
-  return {answers, completion: Promise.allSettled(writers.map(runWriter))};
+  return {responses, completion: Promise.allSettled(writers.map(runWriter))};
 }
 
-/** An error answer has no id, so it is listed too. */
-export function listUnstoredAnswers(dataDirectory, answers) {
+/** An error response has no id, so it is listed too. */
+export function listUnstoredResponses(dataDirectory, responses) {
   const storedIds = new Set(
     queryValues(
       dataDirectory,
       'SELECT id FROM messages UNION SELECT id FROM nights',
     ),
   );
-  return answers.filter(answer => !storedIds.has(answer.id));
+  return responses.filter(response => !storedIds.has(response.id));
 }
 
 export function listPhotoFileNames(dataDirectory) {

@@ -64,3 +64,12 @@ it.each([
 it('rejects malformed JSON', async () => {
   await expect(readEvents('{"@type": ')).rejects.toThrow('not valid JSON');
 });
+
+it('converts an HTML description to text', async () => {
+  const description =
+    '<p>Caf&eacute; set</p><p>Then <b>dancing</b>&hellip;</p>';
+
+  const {events} = await readEvents(JSON.stringify({...EVENT, description}));
+
+  expect(events[0].description).toBe('Café set\n\nThen dancing…');
+});

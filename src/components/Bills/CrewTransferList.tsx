@@ -3,8 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {useMoneyFormat} from '../../hooks/useMoneyFormat';
 import type {NightView} from '../../hooks/useNight';
 import {useParticipants} from '../../hooks/useParticipants';
+import {usePayments} from '../../hooks/usePayments';
 import type {Transfer} from '../../services/api/generated';
-import {AvatarStack, ListCard, ListRow, Section, Text} from '../shared';
+import {
+  AvatarStack,
+  IconButton,
+  ListCard,
+  ListRow,
+  Section,
+  Text,
+} from '../shared';
 
 export function getTransferKey({
   senderId,
@@ -24,6 +32,7 @@ export function CrewTransferList({
 }): ReactNode {
   const {t} = useTranslation();
   const {getParticipant, getLabel} = useParticipants(night);
+  const {canRecord, recordPayment} = usePayments(night);
   const {formatMoney} = useMoneyFormat();
   return (
     <Section title={t('settle.restOfCrew')}>
@@ -45,9 +54,19 @@ export function CrewTransferList({
             })}
             subtitle={t('settle.notSettled')}
             trailing={
-              <Text variant="strong" isNumeric>
-                {formatMoney(transfer.amount, transfer.currency)}
-              </Text>
+              <>
+                <Text variant="strong" isNumeric>
+                  {formatMoney(transfer.amount, transfer.currency)}
+                </Text>
+                {canRecord(transfer) && (
+                  <IconButton
+                    icon="check"
+                    tone="accent"
+                    label={t('settle.markSettled')}
+                    onPress={() => recordPayment(transfer)}
+                  />
+                )}
+              </>
             }
           />
         ))}

@@ -1,4 +1,3 @@
-import {isParty} from '@nightjar/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../context/SessionContext';
@@ -22,7 +21,7 @@ export function PaymentList({night}: {night: NightView}): ReactNode {
   const {userId} = useSession();
   const {getParticipant, getLabel} = useParticipants(night);
   const {formatMoney} = useMoneyFormat();
-  const {undoPayment} = usePayments(night);
+  const {canRecord, undoPayment} = usePayments(night);
 
   function describePayment({senderId, recipientId}: Payment): string {
     const names = {
@@ -64,7 +63,7 @@ export function PaymentList({night}: {night: NightView}): ReactNode {
               ),
             )}
             trailing={
-              isParty(payment, userId) ? (
+              canRecord(payment) ? (
                 <TextButton
                   label={t('settle.undoPayment')}
                   onPress={() => undoPayment(payment.id)}

@@ -1,7 +1,7 @@
 import {getRandomValues} from 'node:crypto';
 import {buildCalendarFile} from '../../utils/calendar';
 
-test('a calendar file is built where the engine has only getRandomValues', () => {
+it('a calendar file is built where the engine has only getRandomValues', () => {
   Object.defineProperty(globalThis, 'crypto', {value: {getRandomValues}});
   require('./polyfills');
   const night = {

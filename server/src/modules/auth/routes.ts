@@ -5,7 +5,7 @@ import {
   defineRoute,
   type Route,
 } from '../../http/defineRoute';
-import {consumeRateLimit, getIpAddress} from '../../http/rateLimits';
+import {consumeSignInLimit} from '../../http/rateLimits';
 import {emptySchema} from '../../http/schemas';
 import {signInWithApple} from './appleSignIn';
 import {
@@ -27,10 +27,7 @@ export const authRoutes: Route[] = [
       response: emptySchema,
     },
     async (context, {body, request}) => {
-      await consumeRateLimit(
-        context.rateLimiters.signInCallsPerIp,
-        getIpAddress(request),
-      );
+      await consumeSignInLimit(context.rateLimiters, request);
       await sendMagicLink(context, body);
       return {};
     },
@@ -44,10 +41,7 @@ export const authRoutes: Route[] = [
       response: signInSchema,
     },
     async (context, {body, request}) => {
-      await consumeRateLimit(
-        context.rateLimiters.signInCallsPerIp,
-        getIpAddress(request),
-      );
+      await consumeSignInLimit(context.rateLimiters, request);
       return signInWithCode(context, body);
     },
   ),
@@ -60,10 +54,7 @@ export const authRoutes: Route[] = [
       response: signInSchema,
     },
     async (context, {body, request}) => {
-      await consumeRateLimit(
-        context.rateLimiters.signInCallsPerIp,
-        getIpAddress(request),
-      );
+      await consumeSignInLimit(context.rateLimiters, request);
       return signInWithApple(context, body);
     },
   ),

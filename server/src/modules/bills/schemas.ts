@@ -63,6 +63,8 @@ export const billChangesSchema = z
     ...billFields,
     mode: billFields.mode.exclude(['treat']),
     state: z.literal('open'),
+    items: billFields.items.meta({description: 'Added or changed items only'}),
+    removedItemIds: z.array(idSchema).max(LIMITS.itemsPerBill),
   })
   .partial()
   .meta({id: 'BillChanges'});

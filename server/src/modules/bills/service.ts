@@ -1,4 +1,5 @@
 import {
+  applyItemChanges,
   findBillViolation,
   getBillEditorIds,
   getSplitMode,
@@ -27,6 +28,7 @@ import {
   listNightMemberships,
 } from '../memberships/queries';
 import {publishNightUpdate} from '../memberships/revisions';
+import {deleteNotificationsAbout} from '../notifications/queries';
 import {notifyMembers} from '../notifications/service';
 import {deletePhoto, insertPhoto} from '../photos/storage';
 import {listParticipantIds} from './participants';
@@ -70,11 +72,7 @@ export function requireEditableBill(
   billId: string,
 ): BillRow {
   const bill = requireVisibleBill(context, billId);
-  const {hostId} = getNight(context.db, bill.nightId);
-  const memberIds = listNightMemberships(context.db, bill.nightId)
-    .filter(isActive)
-    .map(membership => membership.userId);
-  requireRole(context, getBillEditorIds(bill, hostId, memberIds));
+  requireRole(context, loadEditorIds(context.db, bill));
   return bill;
 }
 
@@ -125,7 +123,7 @@ export function createBill(
 export function editBill(
   context: WriteContext,
   billId: string,
-  {items, ...fields}: BillChanges,
+  {items, removedItemIds, ...fields}: BillChanges,
 ): Revision {
   const {db} = context;
   const bill = requireEditableBill(context, billId);
@@ -138,16 +136,19 @@ export function editBill(
     treatingMemberId: fields.mode === undefined ? bill.treatingMemberId : null,
     ...fields,
   };
-  validateBill(db, {...bill, ...changes}, items ?? listBillItems(db, billId));
+  const nextItems = applyItemChanges<BillItemInput>(listBillItems(db, billId), {
+    items,
+    removedItemIds,
+  });
+  requireCapacity('items per bill', nextItems.length - 1, LIMITS.itemsPerBill);
+  validateBill(db, {...bill, ...changes}, nextItems);
   updateBill(db, billId, changes);
-  if (items !== undefined) {
-    deleteOtherItems(
-      db,
-      billId,
-      items.map(item => item.id),
-    );
-    saveItems(db, billId, items);
-  }
+  deleteOtherItems(
+    db,
+    billId,
+    nextItems.map(item => item.id),
+  );
+  saveItems(db, billId, nextItems);
   if (isOpening) {
     notifyMembers(context, bill.nightId, {kind: 'bill', billId});
   }
@@ -158,6 +159,7 @@ export function deleteBill(context: WriteContext, billId: string): Revision {
   const bill = requireEditableBill(context, billId);
   deletePhoto(context, bill.receiptPhotoId);
   deleteBillRow(context.db, billId);
+  deleteNotificationsAbout(context.db, bill.authorId, 'billId', billId);
   return publishNightUpdate(context, bill.nightId);
 }
 
@@ -196,8 +198,7 @@ export function cancelTreat(context: WriteContext, billId: string): Revision {
   const bill = requireVisibleBill(context, billId);
   requireRole(context, {
     'treating member': bill.treatingMemberId,
-    author: bill.authorId,
-    payer: bill.payerId,
+    ...loadEditorIds(db, bill),
   });
   if (bill.mode === 'treat') {
     const items = listBillItems(db, billId);
@@ -218,6 +219,13 @@ export function saveItems(
       throw createDuplicateIdError(id);
     }
   }
+}
+
+function loadEditorIds(db: Db, bill: BillRow): Record<string, string> {
+  const memberIds = listNightMemberships(db, bill.nightId)
+    .filter(isActive)
+    .map(membership => membership.userId);
+  return getBillEditorIds(bill, getNight(db, bill.nightId).hostId, memberIds);
 }
 
 function listGoingIds(db: Db, nightId: string): string[] {

@@ -1,4 +1,6 @@
 import {LIMITS} from '@nightjar/domain';
+import {decodeHTMLStrict} from 'entities';
+import {compile} from 'html-to-text';
 import {hash} from 'node:crypto';
 import {z} from 'zod';
 import {groupBy} from '../../collections';
@@ -15,7 +17,6 @@ import {getNaturalKey} from '../events/queries';
 import {convertToInstant} from '../events/wallTime';
 import {guessCategory} from './categories';
 import type {EventImport, ImportOptions, Source, SourceRecord} from './schemas';
-import {unescapeHtml} from './unescapeHtml';
 
 /** A short number is a row number, which the next file reuses for another event. */
 const ROW_NUMBER_PATTERN = /^\d{1,4}$/;
@@ -92,14 +93,23 @@ export function validateSource(
   return result;
 }
 
-/** Publishers leave HTML escapes in their feeds. A row of an export is already plain text. */
+const MARKUP_PATTERN = /<\/[a-z]+>|<br\s*\/?>/i;
+const convertHtmlToText = compile({
+  wordwrap: false,
+  selectors: [{selector: 'img', format: 'skip'}],
+});
+
+/** Publishers leave HTML in their feeds. A row of an export is already plain text. */
 function unescapeRecord(record: SourceRecord): SourceRecord {
   if (z.regexes.guid.test(record.publisherId ?? '')) {
     return record;
   }
   const fields: EventFields = {};
   for (const name of EVENT_FIELD_NAMES) {
-    fields[name] = unescapeHtml(record.fields[name] ?? '');
+    fields[name] = decodeHTMLStrict(record.fields[name] ?? '');
+  }
+  if (fields.description && MARKUP_PATTERN.test(fields.description)) {
+    fields.description = convertHtmlToText(fields.description);
   }
   return {...record, fields};
 }

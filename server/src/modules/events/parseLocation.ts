@@ -5,6 +5,7 @@ import {
   type CityId,
   type Coordinates,
 } from '@nightjar/domain';
+import {parseDegrees} from '../../files/degrees';
 import {normalizeSearchText} from '../../searchText';
 import {FieldError, quoteValue} from './fieldError';
 
@@ -40,8 +41,8 @@ export function parseCoordinates(
   if (latText === '' && lngText === '') {
     throw new FieldError('The latitude and longitude are missing.');
   }
-  const lat = parseDegrees(latText, 'latitude');
-  const lng = parseDegrees(lngText, 'longitude');
+  const lat = parseAxis(latText, 'latitude');
+  const lng = parseAxis(lngText, 'longitude');
   if (findCityAt({lat, lng}) !== city) {
     throw new FieldError(
       findCityAt({lat: lng, lng: lat}) === city
@@ -52,19 +53,15 @@ export function parseCoordinates(
   return {lat, lng};
 }
 
-function parseDegrees(text: string, axisName: string): number {
+function parseAxis(text: string, axisName: string): number {
   if (text === '') {
     throw new FieldError(`The ${axisName} is missing.`);
   }
-  const numberText = text
-    .normalize('NFKC')
-    .replace(',', '.')
-    .replace(/^[−–]/, '-')
-    .replace(/°$/, '');
-  if (!/^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(numberText)) {
+  const degrees = parseDegrees(text);
+  if (Number.isNaN(degrees)) {
     throw new FieldError(
       `The ${axisName} ${quoteValue(text)} is not a decimal number.`,
     );
   }
-  return Number(numberText);
+  return degrees;
 }

@@ -174,7 +174,7 @@ function splitSearchWords(search: string): string[] {
   return normalizeSearchText(search).split(' ').filter(Boolean);
 }
 
-function buildSearchCondition(search: string): SQL | undefined {
+export function buildSearchCondition(search: string): SQL | undefined {
   return and(
     ...splitSearchWords(search).map(word =>
       like(events.searchText, `%${word}%`),

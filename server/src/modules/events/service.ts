@@ -1,14 +1,13 @@
 import {DAY_MS} from '@nightjar/domain';
-import {and, eq, gt, like, lt, lte, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, lt, lte, sql, type SQL} from 'drizzle-orm';
 import type {AppContext, UserContext} from '../../context';
 import {events, isMultiDayEvent, type EventRow} from '../../db/schema/events';
 import {slicePage} from '../../http/cursors';
-import {normalizeSearchText} from '../../searchText';
 import {formatInstant, formatNullableInstant} from '../../time';
 import {requireMember} from '../memberships/authorization';
 import {getNight} from '../memberships/queries';
 import {getPhotoUrl} from '../photos/storage';
-import {findEvent} from './queries';
+import {buildSearchCondition, findEvent} from './queries';
 import type {CityEvent, EventPage, EventQuery} from './schemas';
 import {getListingPeriod} from './windows';
 
@@ -20,7 +19,6 @@ export function listEvents(
 ): EventPage {
   const {city, category, cursor, search = ''} = query;
   const {start, end} = getListingPeriod(query, clock.now());
-  const searchWords = normalizeSearchText(search).split(' ').filter(Boolean);
 
   function selectRows(...conditions: SQL[]): EventRow[] {
     return db
@@ -35,7 +33,7 @@ export function listEvents(
           category && eq(events.category, category),
           cursor &&
             sql`(${events.startsAt}, ${events.id}) > (${cursor.time}, ${cursor.id})`,
-          ...searchWords.map(word => like(events.searchText, `%${word}%`)),
+          buildSearchCondition(search),
         ),
       )
       .orderBy(events.startsAt, events.id)

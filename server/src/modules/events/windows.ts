@@ -1,7 +1,8 @@
-import {CITIES, DAY_START_HOUR} from '@nightjar/domain';
+import {DAY_START_HOUR} from '@nightjar/domain';
 import type {Dayjs} from 'dayjs';
 import {dayjs} from '../../time';
 import type {EventQuery} from './schemas';
+import {convertToInstant, convertToWallTime} from './wallTime';
 
 /** An event is listed when it finishes after `start` and starts before `end`. */
 export interface Period {
@@ -15,9 +16,8 @@ export function getListingPeriod(
   {city, window, date}: Pick<EventQuery, 'city' | 'window' | 'date'>,
   now: number,
 ): Period {
-  const {timeZone} = CITIES[city];
   const getTime = (day: Dayjs, hour: number): number =>
-    dayjs.tz(day.hour(hour).format('YYYY-MM-DD HH:00'), timeZone).valueOf();
+    convertToInstant(day.startOf('day').hour(hour).valueOf(), city);
 
   function buildPeriod(
     firstDay: Dayjs,
@@ -34,9 +34,7 @@ export function getListingPeriod(
     return buildPeriod(dayjs.utc(date), DAY_START_HOUR, dayjs.utc(date));
   }
   // Calendar arithmetic runs in UTC mode, where every day has 24 hours.
-  const wallClock = dayjs.utc(
-    dayjs(now).tz(timeZone).format('YYYY-MM-DD HH:mm'),
-  );
+  const wallClock = dayjs.utc(convertToWallTime(now, city));
   const today = wallClock.subtract(DAY_START_HOUR, 'hour');
   if (window === 'tonight') {
     return buildPeriod(today, DAY_START_HOUR, today);

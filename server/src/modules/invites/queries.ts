@@ -1,4 +1,4 @@
-import {and, eq, gt, isNull, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {prepareStatement, type Db} from '../../db/connection';
 import {
@@ -10,15 +10,14 @@ import {
 
 const isPending = eq(invites.status, 'pending');
 
-const selectInviteeIds = prepareStatement(db =>
+const selectNightInvites = prepareStatement(db =>
   db
-    .select({inviteeId: invites.inviteeId})
+    .select()
     .from(invites)
     .where(
       and(
         eq(invites.nightId, sql.placeholder('nightId')),
         isPending,
-        isNull(invites.linkCode),
         gt(invites.expiresAt, sql.placeholder('now')),
       ),
     ),
@@ -58,11 +57,13 @@ export function listPendingInvites(
     .all();
 }
 
-/** Users with an unanswered direct invite. */
-export function listInviteeIds(db: Db, nightId: string, now: number): string[] {
-  return selectInviteeIds(db)
-    .all({nightId, now})
-    .map(row => row.inviteeId);
+/** Pending and unexpired invites only. */
+export function listNightInvites(
+  db: Db,
+  nightId: string,
+  now: number,
+): InviteRow[] {
+  return selectNightInvites(db).all({nightId, now});
 }
 
 /** A user has one invite per night; a later one replaces it and keeps its id. */

@@ -22,6 +22,7 @@ import {INVITE_LIFETIME_MS, isExpired, serializeInvite} from './previews';
 import {
   findInvite,
   findUserInvite,
+  listNightInvites,
   listPendingInvites,
   updateInviteStatus,
   upsertInvite,
@@ -107,24 +108,28 @@ function inviteUser(
   const {db, now} = context;
   const nightId = night.id;
   const existingInvite = findUserInvite(db, nightId, inviteeId);
-  const isInvited =
-    existingInvite !== undefined &&
-    isAcceptable(db, existingInvite, night, now);
-  if (
-    isInvited ||
-    findMembership(db, {nightId, userId: inviteeId})?.status === 'active'
-  ) {
-    return;
-  }
-  const invite = upsertInvite(db, {
+  const fields = {
     nightId,
     inviteeId,
     inviterId: context.userId,
     linkCode: null,
     status: 'pending',
     expiresAt: now + INVITE_LIFETIME_MS,
-  });
-  if (isAcceptable(db, invite, night, now)) {
+  } as const;
+  const isDeliverable = isAcceptable(db, fields, night, now);
+  // A deliverable direct invite supersedes one from the link.
+  const isInvited =
+    existingInvite !== undefined &&
+    isAcceptable(db, existingInvite, night, now) &&
+    (existingInvite.linkCode === null || !isDeliverable);
+  if (
+    isInvited ||
+    findMembership(db, {nightId, userId: inviteeId})?.status === 'active'
+  ) {
+    return;
+  }
+  const invite = upsertInvite(db, fields);
+  if (isDeliverable) {
     publishInviteUpdate(context, invite);
     notifyUser(context, inviteeId, nightId, {kind: 'invite'});
   }
@@ -157,6 +162,16 @@ export function declineInvite(context: WriteContext, inviteId: string): void {
     updateInviteStatus(context.db, inviteId, 'declined');
     publishInviteUpdate(context, invite);
     publishNightUpdate(context, invite.nightId);
+  }
+}
+
+/** Tells the night's pending invitees to refetch their invites. */
+export function publishInviteUpdates(
+  context: WriteContext,
+  nightId: string,
+): void {
+  for (const invite of listNightInvites(context.db, nightId, context.now)) {
+    publishInviteUpdate(context, invite);
   }
 }
 

@@ -84,10 +84,18 @@ export function removeMember(
 ): Revision {
   const {db, now} = context;
   requireHost(context, nightId);
-  requireFound(findMembership(db, {nightId, userId}), 'userId', userId);
+  const membership = requireFound(
+    findMembership(db, {nightId, userId}),
+    'userId',
+    userId,
+  );
   expireInviteLinks(db, nightId, now);
   expireInvites(db, {nightId, inviterId: userId}, now);
-  return endMembership(context, nightId, userId, 'removed');
+  if (isActive(membership)) {
+    return endMembership(context, nightId, userId, 'removed');
+  }
+  updateMembership(db, membership, {status: 'removed'});
+  return publishNightUpdate(context, nightId);
 }
 
 export function endMembership(

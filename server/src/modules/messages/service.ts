@@ -15,7 +15,7 @@ import type {Created, Revision} from '../../http/schemas';
 import {requireMember, requireRole} from '../memberships/authorization';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {incrementRevision} from '../memberships/revisions';
-import {deleteMessageNotifications} from '../notifications/queries';
+import {deleteNotificationsAbout} from '../notifications/queries';
 import {notifyMembers} from '../notifications/service';
 import {deletePhoto, insertPhoto, type StoredPhoto} from '../photos/storage';
 import {serializeMessage} from './history';
@@ -161,7 +161,7 @@ export function eraseMessage(
   const {id, nightId, senderId} = message;
   deletePhoto(context, message.photoId);
   deleteMessageReactions(db, id);
-  deleteMessageNotifications(db, senderId, id);
+  deleteNotificationsAbout(db, senderId, 'messageId', id);
   const revision = incrementRevision(db, nightId);
   const row = updateMessage(db, id, {
     ...EMPTY_CONTENT,

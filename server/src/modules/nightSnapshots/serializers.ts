@@ -38,7 +38,7 @@ export function serializeMember(
     userId,
     displayName,
     rsvp,
-    paymentHandles,
+    paymentHandles: isBlocked ? {} : paymentHandles,
     photoUrl: getPhotoUrl(member.photoId),
     role: userId === hostId ? 'host' : 'member',
     lateMinutes: isBlocked ? null : member.lateMinutes,
@@ -46,16 +46,20 @@ export function serializeMember(
   };
 }
 
-export function serializeFormerMember({
-  userId,
-  displayName,
-  paymentHandles,
-  deletedAt,
-}: MemberRow): FormerMember {
+/** Only someone who still owes a former member sees their payment handles. */
+export function serializeFormerMember(
+  {userId, displayName, paymentHandles, deletedAt}: MemberRow,
+  viewerId: string,
+  transfers: Night['transfers'],
+): FormerMember {
+  const isOwedByViewer = transfers.some(
+    ({senderId, recipientId}) =>
+      senderId === viewerId && recipientId === userId,
+  );
   return {
     userId,
     displayName,
-    paymentHandles,
+    paymentHandles: isOwedByViewer ? paymentHandles : {},
     photoUrl: null,
     isDeleted: deletedAt !== null,
   };

@@ -4,7 +4,7 @@ import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {slicePage, type Cursor} from '../../http/cursors';
 import {mergeObjects} from '../../objects';
 import {isBillVisible} from '../bills/service';
-import {listInviteeIds} from '../invites/queries';
+import {listNightInvites} from '../invites/queries';
 import {getVisibleNight, requireMember} from '../memberships/authorization';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {
@@ -28,7 +28,7 @@ import {
 const PAGE_SIZE = 30;
 
 export function getNightSnapshot(context: UserContext, nightId: string): Night {
-  const {db, userId, clock} = context;
+  const {db, userId} = context;
   const membership = requireMember(context, nightId);
   const night = getNight(db, nightId);
   const members = listMembers(db, nightId);
@@ -44,8 +44,8 @@ export function getNightSnapshot(context: UserContext, nightId: string): Night {
     bills: bills.filter(bill => isBillVisible(bill, userId)),
     formerMembers: members
       .filter(member => !isActive(member))
-      .map(serializeFormerMember),
-    invitedUserIds: listInviteeIds(db, nightId, clock.now()),
+      .map(member => serializeFormerMember(member, userId, transfers)),
+    invitedUserIds: listVisibleInviteeIds(context, nightId),
     rounds: listRounds(db, nightId),
   });
 }
@@ -83,6 +83,21 @@ export function listFormerNights(context: UserContext): Night[] {
       ),
     )
     .filter(night => night.transfers.length > 0 || night.payments.length > 0);
+}
+
+/** An invite across a block is listed for its inviter alone, so others can still invite that person. */
+function listVisibleInviteeIds(
+  {db, userId, clock}: UserContext,
+  nightId: string,
+): string[] {
+  return listNightInvites(db, nightId, clock.now())
+    .filter(
+      ({linkCode, inviterId, inviteeId}) =>
+        linkCode === null &&
+        (inviterId === userId ||
+          !listBlockedPairIds(db, inviteeId).has(inviterId)),
+    )
+    .map(invite => invite.inviteeId);
 }
 
 /** These fields depend on the viewer or the clock, so they are never cached. */
@@ -129,7 +144,7 @@ function buildFormerMemberSnapshot(
     payments,
     formerMembers: members
       .filter(member => partyIds.has(member.userId))
-      .map(serializeFormerMember),
+      .map(member => serializeFormerMember(member, userId, transfers)),
     guests: settlement.guests.filter(guest => partyIds.has(guest.id)),
     members: [],
     invitedUserIds: [],

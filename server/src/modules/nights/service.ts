@@ -8,6 +8,7 @@ import {nights, type NightRow} from '../../db/schema/nights';
 import {ApiError, createDuplicateIdError} from '../../errors';
 import type {Created, Revision} from '../../http/schemas';
 import {resolveTapTime} from '../../time';
+import {publishInviteUpdates} from '../invites/service';
 import {joinNight} from '../members/service';
 import {requireHost} from '../memberships/authorization';
 import {findNight, updateNight} from '../memberships/queries';
@@ -44,6 +45,7 @@ export function editNight(
     window = 'custom',
   } = changes;
   updateNight(context.db, nightId, {title});
+  publishInviteUpdates(context, nightId);
   if (startsAt !== night.startsAt) {
     requireStateAtTap(night, resolveTapTime(changes.tappedAt, context.now), [
       'planning',
@@ -93,6 +95,7 @@ export function endNight(
     ]) === 'live'
   ) {
     updateNight(context.db, nightId, {endedAt});
+    publishInviteUpdates(context, nightId);
     postSystemMessage(context, nightId, 'ended');
   }
   return publishNightUpdate(context, nightId);
@@ -111,6 +114,7 @@ export function cancelNight(
     ]) === 'planning'
   ) {
     updateNight(context.db, nightId, {cancelledAt});
+    publishInviteUpdates(context, nightId);
     postSystemMessage(context, nightId, 'cancelled');
     notifyMembers(context, nightId, {kind: 'cancelled'});
   }

@@ -150,16 +150,18 @@ export function deleteNightNotifications(
     .run();
 }
 
-export function deleteMessageNotifications(
+/** Deletes the stored notifications that `actorId` caused about a record that no longer exists. */
+export function deleteNotificationsAbout(
   db: Db,
-  senderId: string,
-  messageId: string,
+  actorId: string,
+  idField: 'messageId' | 'billId' | 'paymentId',
+  id: string,
 ): void {
   db.delete(notifications)
     .where(
       and(
-        eq(notifications.actorId, senderId),
-        sql`${notifications.payload} ->> '$.detail.messageId' = ${messageId}`,
+        eq(notifications.actorId, actorId),
+        sql`${notifications.payload} -> 'detail' ->> ${idField} = ${id}`,
       ),
     )
     .run();

@@ -22,6 +22,7 @@ const detailSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('bill'), billId: z.string()}),
   z.object({
     kind: z.enum(['payment', 'paymentReminder']),
+    paymentId: z.string().optional(),
     amount: z.int(),
     currency: currencySchema,
   }),

@@ -1,4 +1,8 @@
-import {countPairPayments, type Transfer} from '@nightjar/domain';
+import {
+  countPairPayments,
+  getPaymentRecorderIds,
+  type Transfer,
+} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import type {PaymentRow} from '../../db/schema/bills';
 import {ApiError, createDuplicateIdError, requireFound} from '../../errors';
@@ -9,8 +13,14 @@ import {
   requireIdsOfNight,
   requireRole,
 } from '../memberships/authorization';
-import {findMembership, isActive, listMembers} from '../memberships/queries';
+import {
+  findMembership,
+  getNight,
+  isActive,
+  listMembers,
+} from '../memberships/queries';
 import {nightUpdateEvent, publishNightUpdate} from '../memberships/revisions';
+import {deleteNotificationsAbout} from '../notifications/queries';
 import {notifyUser} from '../notifications/service';
 import {
   deletePayment,
@@ -28,7 +38,7 @@ export function recordPayment(
 ): Created {
   const {db, userId, now} = context;
   const payment: PaymentRow = {...fields, nightId, createdAt: now};
-  requireParty(context, payment);
+  requireRecorder(context, payment);
   const participantIds = listParticipantIds(db, nightId);
   requireIdsOfNight('senderId', [payment.senderId], participantIds);
   requireIdsOfNight('recipientId', [payment.recipientId], participantIds);
@@ -58,6 +68,7 @@ export function recordPayment(
     userId === payment.senderId ? payment.recipientId : payment.senderId;
   notifyUser(context, otherPartyId, nightId, {
     kind: 'payment',
+    paymentId: payment.id,
     amount: payment.amount,
     currency: payment.currency,
   });
@@ -73,8 +84,11 @@ export function undoPayment(
     'paymentId',
     paymentId,
   );
-  requireParty(context, payment);
+  requireRecorder(context, payment);
   deletePayment(context.db, paymentId);
+  for (const actorId of [payment.senderId, payment.recipientId]) {
+    deleteNotificationsAbout(context.db, actorId, 'paymentId', paymentId);
+  }
   return publishPaymentChange(context, payment);
 }
 
@@ -117,12 +131,13 @@ function findTransfer(
   );
 }
 
-function requireParty(context: WriteContext, payment: PaymentRow): void {
+function requireRecorder(context: WriteContext, payment: PaymentRow): void {
   requireCurrentOrFormerMember(context, payment.nightId);
-  requireRole(context, {
-    sender: payment.senderId,
-    recipient: payment.recipientId,
-  });
+  const {hostId} = getNight(context.db, payment.nightId);
+  const accountIds = listMembers(context.db, payment.nightId)
+    .filter(member => member.deletedAt === null)
+    .map(member => member.userId);
+  requireRole(context, getPaymentRecorderIds(payment, hostId, accountIds));
 }
 
 /** A former member is not in the night's room, so a party who left is addressed directly. */

@@ -1,7 +1,4 @@
-import {tzOffset} from '@date-fns/tz';
 import {
-  CITIES,
-  MINUTE_MS,
   computeSpending,
   getAttendeeIds,
   getNightState,
@@ -12,6 +9,7 @@ import type {UserContext, WriteContext} from '../../context';
 import type {MembershipRow, NightRow} from '../../db/schema/nights';
 import {monthStats} from '../../db/schema/stats';
 import {dayjs, formatInstant, formatNullableInstant} from '../../time';
+import {convertToWallTime} from '../events/wallTime';
 import {getVisibleNight} from '../memberships/authorization';
 import {listMembershipsWithNights} from '../memberships/queries';
 import {getCachedSettlement} from '../payments/settlement';
@@ -19,8 +17,7 @@ import {listRounds, listStops} from '../stops/queries';
 import type {MonthStats, NightStats} from './schemas';
 
 export function getNightMonth({city, startsAt}: NightRow): string {
-  const offsetMinutes = tzOffset(CITIES[city].timeZone, new Date(startsAt));
-  return dayjs.utc(startsAt + offsetMinutes * MINUTE_MS).format('YYYY-MM');
+  return dayjs.utc(convertToWallTime(startsAt, city)).format('YYYY-MM');
 }
 
 /** Rewrites the caller's row from the source rows, so it is never stale when read. No function takes another user's id. */

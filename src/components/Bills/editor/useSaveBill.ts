@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 import {useSession} from '../../../context/SessionContext';
 import {validateAmountLimit} from '../../../i18n/validation';
-import type {Bill} from '../../../services/api/generated';
+import type {Bill, BillChanges} from '../../../services/api/generated';
 import type {PickedPhoto} from '../../../services/device/photos';
 import type {BillFields} from '../../../services/sync/operations/bills';
 import {
@@ -24,6 +24,27 @@ interface SaveOptions {
   initialBill?: Bill;
   receiptPhoto?: PickedPhoto;
   exitForm: (saveAndLeave: () => void) => void;
+}
+
+/** Only what differs from `bill`, so that other members' edits in the meantime survive. */
+function getBillChanges(
+  bill: Bill,
+  fields: EditableFields,
+): BillChanges | null {
+  const changedItems = fields.items.filter(item => {
+    const initialItem = bill.items.find(({id}) => id === item.id);
+    return (
+      initialItem === undefined ||
+      getChangedFields<typeof item>(initialItem, item) !== null
+    );
+  });
+  const removedItemIds = bill.items
+    .map(item => item.id)
+    .filter(id => !fields.items.some(item => item.id === id));
+  return getChangedFields<EditableFields & {removedItemIds: string[]}>(
+    {...bill, items: [], removedItemIds: []},
+    {...fields, items: changedItems, removedItemIds},
+  );
 }
 
 /** Returns the function that checks the total, queues the bill and leaves the editor. */
@@ -52,15 +73,8 @@ export function useSaveBill(
     }
   }
 
-  /** Sends only the changed fields, which keeps what other members edited in the meantime. */
   function editBill(bill: Bill, fields: EditableFields): void {
-    const items = bill.items.map(({id, name, price, qty}) => ({
-      id,
-      name,
-      price,
-      qty,
-    }));
-    const changes = getChangedFields<EditableFields>({...bill, items}, fields);
+    const changes = getBillChanges(bill, fields);
     if (changes !== null) {
       outbox.enqueue('editBill', {nightId, billId: bill.id, changes});
     }

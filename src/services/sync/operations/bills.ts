@@ -1,4 +1,4 @@
-import {getSplitMode} from '@nightjar/domain';
+import {applyItemChanges, getSplitMode} from '@nightjar/domain';
 import {
   insertIfAbsent,
   removeById,
@@ -81,12 +81,16 @@ export const billOperations: OperationDefinitions<BillPayloads> = {
   editBill: {
     send: ({api}, {billId, changes}) =>
       api.request('PATCH /bills/{billId}', {path: {billId}, body: changes}),
-    applyToNight: (night, {billId, changes}) =>
+    applyToNight: (night, {billId, changes: {removedItemIds, ...changes}}) =>
       updateBill(night, billId, bill => ({
         ...changes,
-        items: changes.items
-          ? attachClaims(changes.items, bill.items)
-          : bill.items,
+        items: attachClaims(
+          applyItemChanges<BillItemInput>(bill.items, {
+            items: changes.items,
+            removedItemIds,
+          }),
+          bill.items,
+        ),
         treatingMemberId: changes.mode ? null : bill.treatingMemberId,
       })),
     getChangedIds: ({billId}) => [billId],

@@ -1,4 +1,5 @@
 import type {Coordinates} from '@nightjar/domain';
+import {parseDegrees} from '../../../files/degrees';
 import {normalizeSearchText} from '../../../searchText';
 
 /** Normalized property and column names per field, in order of preference. */
@@ -58,10 +59,6 @@ export function readField(
         .trim(),
     );
   return values.find(value => value !== '') ?? '';
-}
-
-function parseDegrees(text: string): number {
-  return text === '' ? NaN : Number(text.replace(',', '.').replace('−', '-'));
 }
 
 /** A record whose coordinates are among its properties. */
