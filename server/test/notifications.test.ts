@@ -57,10 +57,29 @@ it.each([
   },
 );
 
-it('delivers the latest missed message at the next connection', async () => {
+it('notifies once for a burst of messages', async () => {
   const {ada, ben, nightId} = await startWithDevice();
 
   await sendMessage(ben, nightId, 'First');
+  await sendMessage(ben, nightId, 'Second');
+
+  expect(await receiveStoredPayloads(ada)).toMatchObject([{detail: {excerpt: 'First'}}]);
+});
+
+it('notifies the sender of a message about an immediate reply', async () => {
+  const {ada, ben, nightId} = await startWithDevice();
+
+  await sendMessage(ada, nightId, 'Where are you?');
+  await sendMessage(ben, nightId, 'Outside');
+
+  expect(await receiveStoredPayloads(ada)).toMatchObject([{detail: {excerpt: 'Outside'}}]);
+});
+
+it('delivers the latest missed message at the next connection', async () => {
+  const {server, ada, ben, nightId} = await startWithDevice();
+
+  await sendMessage(ben, nightId, 'First');
+server.clock.time += 10_000;
   await sendMessage(ben, nightId, 'Second');
 
   expect(await receiveStoredPayloads(ada)).toMatchObject([

@@ -18,6 +18,11 @@ export function acceptConnections(
   const {socketServer} = context.realtime;
   const eventsByName = new Map(clientEvents.map(event => [event.name, event]));
 
+  // Socket.IO's memory guide: the handshake's HTTP request would otherwise live as long as the socket.
+  socketServer.engine.on('connection', (connection: {request: unknown}) => {
+    connection.request = null;
+  });
+
   socketServer.use((socket, next) => {
     try {
       socket.data = requireSession(context, socket.handshake.auth.token);

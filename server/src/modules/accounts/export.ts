@@ -9,16 +9,11 @@ import {reports} from '../../db/schema/reports';
 import {formatInstant, formatNullableInstant} from '../../time';
 import {isBillVisible} from '../bills/service';
 import {getVisibleNight} from '../memberships/authorization';
-import {
-  getNight,
-  isActive,
-  listMembers,
-  listUserMemberships,
-} from '../memberships/queries';
+import {getNight, isActive, listUserMemberships} from '../memberships/queries';
 import {serializeMessage} from '../messages/history';
 import {listUserMessages, listUserReactions} from '../messages/queries';
 import {listBlockedPeople} from '../moderation/service';
-import {loadSettlement} from '../payments/settlement';
+import {getCachedSettlement} from '../payments/settlement';
 import {getPhotoUrl} from '../photos/storage';
 import {computeMonthStats, getNightMonth} from '../stats/service';
 import {listRounds, listStops} from '../stops/queries';
@@ -86,7 +81,7 @@ function exportNight(
     getNight(db, membership.nightId),
     membership,
   );
-  const {bills, payments} = loadSettlement(db, id, listMembers(db, id));
+  const {bills, payments} = getCachedSettlement(db, getNight(db, id));
   return {
     id,
     title,

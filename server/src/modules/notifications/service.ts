@@ -2,6 +2,7 @@ import type {NotificationTopic} from '@nightjar/domain';
 import type {WriteContext} from '../../context';
 import {listBlockedPairIds} from '../memberships/blocks';
 import {findMembership} from '../memberships/queries';
+import {startChatCooldown} from './chatCooldown';
 import {
   findRecipient,
   getPayloadFields,
@@ -58,14 +59,18 @@ export function notifyUser(
 
 /** Sends after the commit, skipping the actor, their blocked pairs and anyone who muted the topic. */
 function notifyRecipients(
-  {db, userId, pushService, logger, afterCommit}: WriteContext,
+  context: WriteContext,
   recipients: Recipient[],
   payload: PushPayload,
 ): void {
+  const {db, userId, pushService, logger, afterCommit} = context;
   const excludedIds = listBlockedPairIds(db, userId).add(userId);
   const topic = TOPICS[payload.detail.kind];
   const subscribers = recipients.filter(
-    ({id, mutedTopics}) => !excludedIds.has(id) && !mutedTopics.includes(topic),
+    ({id, mutedTopics}) =>
+      !excludedIds.has(id) &&
+      !mutedTopics.includes(topic) &&
+      (topic !== 'chat' || startChatCooldown(context, payload.night.id, id)),
   );
   afterCommit(() => {
     for (const {id} of subscribers) {
