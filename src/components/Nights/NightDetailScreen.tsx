@@ -48,6 +48,7 @@ export function NightDetailScreen({
 function NightDetail({night}: {night: NightView}): ReactNode {
   const {t} = useTranslation();
   const {openSheet} = useSheet();
+  const isOver = isNightOver(night.state);
   const openInviteSheet = (): void =>
     openSheet(<InviteSheet nightId={night.id} />);
 
@@ -57,7 +58,7 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       palette={getPalette(night.id)}
       actions={
         <>
-          {!isNightOver(night.state) && (
+          {!isOver && (
             <IconButton
               tone="scrim"
               icon="userPlus"
@@ -83,12 +84,13 @@ function NightDetail({night}: {night: NightView}): ReactNode {
       <Column hasGutter gap="sm" style={{marginTop: spacing.md}}>
         <CrewCard night={night} />
         <QuickActions night={night} />
-        <NightStatusCard night={night} />
+        {isOver && <NightStatusCard night={night} />}
       </Column>
       <StopTimeline night={night} />
       <NightEvent night={night} />
-      {!isNightOver(night.state) && (
-        <Column padding="lg">
+      {!isOver && (
+        <Column padding="lg" gap="md">
+          <NightStatusCard night={night} />
           <NotificationPrompt />
         </Column>
       )}

@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   track: {marginVertical: spacing.sm},
   dot: {width: 12, height: 12, borderRadius: radii.pill},
   line: {flex: 1, height: 2, opacity: 0.5},
-  stopName: {marginRight: spacing.xs},
+  stopName: {marginRight: spacing.sm},
 });
