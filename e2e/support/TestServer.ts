@@ -1,17 +1,14 @@
+import getPort from 'get-port';
 import {spawn} from 'node:child_process';
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address();
-  await once(probe.close(), 'close');
-  return port;
+/** Below the ephemeral range, where another connection could take the port while the server starts. */
+function findFreePort() {
+  return getPort({host: '127.0.0.1', port: randomInt(20_000, 30_000)});
 }
 
 /** The real server, started through its dev entry point on a temporary database. */
