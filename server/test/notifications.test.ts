@@ -63,7 +63,9 @@ it('notifies once for a burst of messages', async () => {
   await sendMessage(ben, nightId, 'First');
   await sendMessage(ben, nightId, 'Second');
 
-  expect(await receiveStoredPayloads(ada)).toMatchObject([{detail: {excerpt: 'First'}}]);
+  expect(await receiveStoredPayloads(ada)).toMatchObject([
+    {detail: {excerpt: 'First'}},
+  ]);
 });
 
 it('notifies the sender of a message about an immediate reply', async () => {
@@ -72,14 +74,16 @@ it('notifies the sender of a message about an immediate reply', async () => {
   await sendMessage(ada, nightId, 'Where are you?');
   await sendMessage(ben, nightId, 'Outside');
 
-  expect(await receiveStoredPayloads(ada)).toMatchObject([{detail: {excerpt: 'Outside'}}]);
+  expect(await receiveStoredPayloads(ada)).toMatchObject([
+    {detail: {excerpt: 'Outside'}},
+  ]);
 });
 
 it('delivers the latest missed message at the next connection', async () => {
   const {server, ada, ben, nightId} = await startWithDevice();
 
   await sendMessage(ben, nightId, 'First');
-server.clock.time += 10_000;
+  server.clock.time += 10_000;
   await sendMessage(ben, nightId, 'Second');
 
   expect(await receiveStoredPayloads(ada)).toMatchObject([
