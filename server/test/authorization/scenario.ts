@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
+import {CHAT_COOLDOWN_MS} from '../../src/modules/notifications/chatCooldown';
 import {buildImage, sendMessage, sendPhoto} from '../support/chat';
 import {
   buildItem,
@@ -134,6 +135,7 @@ export async function startScenario(serverOptions = {}) {
     [removed, member, author].map(client => joinNight(host, nightId, client)),
   );
   const ids = await populateNight(author, nightId);
+  server.clock.time += CHAT_COOLDOWN_MS;
   await host.delete(`/nights/${nightId}/members/${removed.id}`).expect(200);
   const invite = await redeemInvite(host, nightId, invitee);
 
